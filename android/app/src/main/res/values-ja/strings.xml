@@ -1,0 +1,3 @@
+<resources>
+  <string name="app_name">贈答記録帳</string>
+</resources>

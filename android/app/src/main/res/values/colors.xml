@@ -1,0 +1,4 @@
+<resources>
+  <color name="navy">#1f3a89</color>
+  <color name="page">#fafafd</color>
+</resources>

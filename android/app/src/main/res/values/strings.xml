@@ -1,0 +1,3 @@
+<resources>
+  <string name="app_name">Gift Record Book</string>
+</resources>
