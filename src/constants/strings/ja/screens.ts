@@ -1,0 +1,138 @@
+import { withCommas } from '../../../utils/yen';
+import { limits } from '../../limits';
+import type { screens as english } from '../en/screens';
+import { people, records } from './common';
+
+export const screens: typeof english = {
+  home: {
+    seasons: {
+      oseibo: '12月1日〜31日',
+      ochugen: '7月1日〜8月15日',
+      onenga: '1月1日〜7日',
+    },
+    inSeason: '今の時期',
+    nextSeason: '次の時期',
+    offer: count => `昨年の${people(count)}から始める`,
+    progress: (done, count) =>
+      `昨年の${people(count)}のうち${people(done)}済み、あと${people(count - done)}`,
+    allDone: '昨年の方には全員贈りました',
+    pending: count => `お返し待ちが${records(count)}あります`,
+    ledgers: '記録',
+    allReceived: 'いただき物',
+    someReceived: count => `うちいただき物${records(count)}`,
+    emptyTitle: 'まだ記録がありません',
+    emptyBody: '品物を一度入力して、贈る方に印を付けるだけです。記録はこの端末の中だけに残ります。',
+    firstGift: '最初の贈り物を記録する',
+    restore: 'バックアップから戻す',
+    noBackup: 'バックアップしていない記録があります',
+    continueDraft: occasion => `入力の続き：${occasion}`,
+  },
+  ledger: {
+    title: '記録',
+    add: '贈り物を追加',
+    more: 'メニュー',
+    csv: 'CSVを書き出す',
+    pdf: 'PDFで印刷',
+    total: '贈った合計',
+    totalOf: year => `${year}年に贈った合計`,
+    tab: (year, count) => `${year}年 (${withCommas(count)})`,
+    notYetCount: count => `まだ${people(count)}`,
+    notYet: 'まだ',
+    givenIn: year => `${year}年 済み`,
+    emptyTitle: occasion => `${occasion}の記録はありません`,
+    emptyBody: 'この年と用途で保存した贈り物がここに並びます。',
+    saved: count => `${records(count)}保存しました`,
+    returned: (name, date) => `${name}：${date}にお返し済み`,
+    markReturned: '今日の日付でお返し済みにします',
+  },
+  returns: {
+    title: 'お返し待ち',
+    hint: 'お返しが済んだら、黄色の札を押してください。',
+    emptyTitle: 'お返し待ちはありません',
+    emptyBody: 'いただき物を記録すると、お返しが済むまでここに残ります。',
+    add: 'いただき物を記録する',
+  },
+  people: {
+    search: '名前で探す',
+    archived: '休止中',
+    archive: '休止にする',
+    restore: '再開する',
+    archiveHint:
+      '記録のある方は削除できません。休止にすると、記録を残したまま入力の一覧から外れます。',
+    deleteTitle: name => `「${name}」を削除しますか？`,
+    deleteBody: 'この方の記録はありません。',
+    emptyTitle: 'まだお相手がいません',
+    emptyBody: '贈り物の入力で名前を追加すると、ここに並びます。',
+    noMatch: 'この名前の方はいません',
+    noMatchBody: '名前の一部で探してみてください。',
+  },
+  books: {
+    title: '帳面',
+    current: '使用中',
+    locked: 'ロック中',
+    lockedCount: count => `ほかの${count}冊はProを復元すると開けます（バックアップには含まれます）`,
+    name: '帳面の名前',
+    create: '新しい帳面',
+    manage: name => `${name}を管理`,
+    delete: '帳面を削除',
+    deleteBody: (name, holds) =>
+      `帳面と中身（${holds}）をすべて削除します。元に戻せません。確認のため「${name}」と入力してください。`,
+    lastBook: '最後の1冊は削除できません',
+  },
+  settings: {
+    backup: 'バックアップ',
+    about: 'このアプリについて',
+    version: version => `バージョン ${version}`,
+  },
+  reminders: {
+    title: 'お知らせ',
+    toggle: '通知',
+    explanation: '年に数回、朝8時に。お中元・お歳暮の初日と、お返し待ちがある翌月1日に届きます。',
+    denied: '端末の設定で通知がオフになっています',
+    openSettings: '端末の設定を開く',
+    unusedHint:
+      'Androidは、数か月使っていないアプリの通知を止めます。アプリの設定で「使用していないアプリを一時停止する」をオフにしてください。',
+    openAppSettings: 'アプリの設定を開く',
+    invitation: '次のお中元・お歳暮の時期にお知らせしましょうか？',
+    accept: '知らせる',
+    decline: '今はしない',
+    turnedOn: '通知をオンにしました',
+    seasonTitle: { oseibo: 'お歳暮の時期になりました', ochugen: 'お中元の時期になりました' },
+    returnsTitle: 'お返しはお済みですか',
+    body: (season, returns) =>
+      (season ? '昨年の記録から始められます。' : '') +
+      (returns ? 'お返し待ちのいただき物があります。' : ''),
+  },
+  pro: {
+    name: 'Pro',
+    title: '贈答記録帳 Pro',
+    terms: '一度の購入でずっと使えます。月額料金はありません。',
+    benefits: [
+      '自宅用と実家用など、帳面を分けられます',
+      '表計算ソフトで開けるCSVを書き出せます',
+      '記録をPDFにして印刷できます',
+      '記録の下の広告がなくなります',
+    ],
+    buy: 'Proを購入',
+    restore: '購入を復元',
+    active: 'Proをご利用中です',
+    unavailable: 'このビルドでは購入できません。',
+    outcomes: {
+      unlocked: 'Proが使えるようになりました。ありがとうございます。',
+      cancelled: '購入を取りやめました。',
+      notFound: 'このストアのアカウントには、Proの購入が見つかりません。',
+      failed: 'ストアで手続きできませんでした。通信状況を確かめて、もう一度お試しください。',
+      timeout:
+        'ストアから応答がありません。お支払い済みの場合は、あとで「購入を復元」を押してください。',
+    },
+  },
+  contact: {
+    title: 'お問い合わせ',
+    message: '内容',
+    byMail: 'この文章でメールアプリが開きます。送信はそちらで行います。記録は添付されません。',
+    byShare: 'この文章を渡すアプリを選び、そちらから送ります。記録は添付されません。',
+    required: '内容を入力してください。',
+    tooLong: `内容は${withCommas(limits.contactMessage)}文字までです。`,
+    next: '次へ',
+  },
+};
