@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { isBlank, trimmed } from './names';
+import { isNameTaken, type Named } from './nameSearch';
 import {
   AmountSchema,
   BookNameSchema,
@@ -29,15 +30,7 @@ export type Reading<T> =
 
 const AMOUNT_PATTERN = /^[¥\\]? ?(\d+|\d{1,3}(?:[,、]\d{3})+) ?(?:円|yen)?$/i;
 const UNITS_PATTERN = /^[¥\\]? ?(?=\d)(?:(\d+)万)?(?:(\d)千|(\d,?\d{3}))? ?円?$/;
-const YEAR_PATTERN = /^(?:(昭和|平成|令和|[shr]) ?(元|[1-9]\d?)|(\d{4})) ?年?$/i;
-const ERA_OFFSETS: Record<string, number> = {
-  昭和: 1925,
-  s: 1925,
-  平成: 1988,
-  h: 1988,
-  令和: 2018,
-  r: 2018,
-};
+const YEAR_PATTERN = /^(\d{4}) ?年?$/;
 
 function check<T>(schema: v.GenericSchema<T>, value: T, problem: Problem): Reading<T> {
   return v.is(schema, value) ? { value } : { problem };
@@ -48,6 +41,16 @@ const halfWidth = (text: string): string => trimmed(text).normalize('NFKC');
 
 export function readName(text: string): Reading<string> {
   return check(PersonNameSchema, trimmed(text), isBlank(text) ? 'nameRequired' : 'nameTooLong');
+}
+
+/** A new name for `person`, which nobody else among `people` may have. */
+export function readNewName(
+  text: string,
+  person: Named,
+  people: readonly Named[],
+): Reading<string> {
+  const name = readName(text);
+  return !name.problem && isNameTaken(people, person, name.value) ? { problem: 'nameTaken' } : name;
 }
 
 export function readBookName(text: string): Reading<string> {
@@ -76,12 +79,8 @@ export function readAmount(text: string): Reading<number | null> {
   return check(AmountSchema, amount ?? NaN, 'amountInvalid');
 }
 
-/** Reads 2024, ２０２４年 and the era years of a paper book: 令和6年, H30. */
 export function readYear(text: string): Reading<number> {
-  const [, era, ofEra, western] = YEAR_PATTERN.exec(halfWidth(text)) ?? [];
-  const offset = ERA_OFFSETS[era?.toLowerCase() ?? ''];
-  const year = offset ? offset + (ofEra === '元' ? 1 : Number(ofEra)) : Number(western);
-  return check(YearSchema, year, 'yearInvalid');
+  return check(YearSchema, Number(YEAR_PATTERN.exec(halfWidth(text))?.[1]), 'yearInvalid');
 }
 
 export type Problems<K extends PropertyKey> = Partial<Record<K, Problem>>;

@@ -91,9 +91,19 @@ export function giftsGiven(ledger: Ledger): Map<string, GiftRecord> {
   return gifts;
 }
 
-export function pendingReturns(ledgers: Ledgers, bookId: string): GiftRecord[] {
+/** Oldest first. `kept` is a returned gift to leave in the place that it had. */
+export function pendingReturns(
+  ledgers: Ledgers,
+  bookId: string,
+  kept: GiftRecord | null = null,
+): GiftRecord[] {
+  const keptIn = kept && ledgers.get(keyOfRecord(kept));
   return ledgersOf(ledgers, bookId)
-    .flatMap(ledger => ledger.pending)
+    .flatMap(ledger =>
+      ledger === keptIn
+        ? ledger.records.filter(record => record === kept || record.returnStatus === 'pending')
+        : ledger.pending,
+    )
     .sort(olderFirst);
 }
 
@@ -101,4 +111,8 @@ export function pendingCount(ledgers: Ledgers, bookId: string): number {
   let count = 0;
   ledgers.forEach(ledger => (count += ledger.bookId === bookId ? ledger.pending.length : 0));
   return count;
+}
+
+export function recordCount(ledgers: Ledgers, bookId: string): number {
+  return ledgersOf(ledgers, bookId).reduce((sum, ledger) => sum + ledger.records.length, 0);
 }

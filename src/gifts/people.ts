@@ -1,8 +1,8 @@
 import type { Change, Moment } from './change';
-import type { Ledgers } from './ledgers';
+import { olderFirst, type Ledgers } from './ledgers';
 import { isNameTaken, type Named } from './nameSearch';
 import { renamed } from './placeholders';
-import type { Person } from './schemas';
+import type { GiftRecord, Person } from './schemas';
 import { mergesInto, must, peopleOf, type Shelf } from './shelf';
 
 /** What to store so that these people can have records: the new ones made, the archived restored. */
@@ -21,10 +21,15 @@ export function enlist(
   });
 }
 
-export function hasRecords(ledgers: Ledgers, personId: string): boolean {
-  return [...ledgers.values()].some(ledger =>
-    ledger.records.some(record => record.personId === personId),
+export function recordsOf(ledgers: Ledgers, personId: string): GiftRecord[] {
+  return [...ledgers.values()].flatMap(ledger =>
+    ledger.records.filter(record => record.personId === personId),
   );
+}
+
+/** Tells apart people who share a name. */
+export function latestRecord(ledgers: Ledgers, personId: string): GiftRecord | undefined {
+  return recordsOf(ledgers, personId).sort(olderFirst).at(-1);
 }
 
 export function renamePerson(shelf: Shelf, id: string, name: string, moment: Moment): Change {
@@ -39,7 +44,7 @@ export function archivePerson(shelf: Shelf, id: string, archived: boolean): Chan
 
 export function deletePerson(shelf: Shelf, id: string): Change {
   const person = must(shelf.people.get(id), 'the person');
-  must(!hasRecords(shelf.ledgers, id), 'a person without records');
+  must(recordsOf(shelf.ledgers, id).length === 0, 'a person without records');
   return {
     people: { remove: [person] },
     merges: { remove: mergesInto(shelf, 'person', [person]) },

@@ -8,8 +8,9 @@ export type NameMeaning =
   | { kind: 'invalid'; problem: Problem }
   | { kind: 'known'; person: Named }
   /** Several people have this name, so the user picks. */
-  | { kind: 'shared'; people: Named[] }
-  | { kind: 'new'; name: string; similar: Named[] };
+  | { kind: 'shared'; name: string; people: Named[] }
+  /** `people` are those whom the name partly or nearly matches. */
+  | { kind: 'new'; name: string; people: Named[] };
 
 export function meaningOfName(draft: Draft, roster: Roster): NameMeaning {
   const { value: name, problem } = readName(draft.nameText);
@@ -18,11 +19,11 @@ export function meaningOfName(draft: Draft, roster: Roster): NameMeaning {
   }
   const { same, partial, near } = searchNames(candidatesFor(draft.added, roster), name);
   if (same.length > 1) {
-    return { kind: 'shared', people: same };
+    return { kind: 'shared', name, people: same };
   }
   return same[0]
     ? { kind: 'known', person: same[0] }
-    : { kind: 'new', name, similar: [...partial, ...near] };
+    : { kind: 'new', name, people: [...partial, ...near] };
 }
 
 /** Puts people at the top of the checklist, in the order given, and ticks them. */

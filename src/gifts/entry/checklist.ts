@@ -1,6 +1,6 @@
 import { isBlank, trimmed } from '../names';
 import { searchNames, type Named } from '../nameSearch';
-import type { Draft } from './draft';
+import { withTicks, type Draft } from './draft';
 import type { Roster } from './roster';
 
 export type Section = 'lastYear' | 'others' | 'near';
@@ -56,6 +56,13 @@ export function filterChecklist(checklist: Checklist, text: string): ChecklistRo
   return [...[...exact, ...partial].map(personRow), ...create, ...sectionRows('near', near)];
 }
 
-export function idsShown(rows: readonly ChecklistRow[]): string[] {
-  return rows.flatMap(row => (row.kind === 'person' ? row.person.id : []));
+/** All and None act on the rows shown. All skips those who have had their gift. */
+export function withShownTicked(
+  draft: Draft,
+  rows: readonly ChecklistRow[],
+  roster: Roster,
+  on: boolean,
+): Draft {
+  const ids = rows.flatMap(row => (row.kind === 'person' ? row.person.id : []));
+  return withTicks(draft, on ? ids.filter(id => !roster.thisYear.has(id)) : ids, on);
 }

@@ -1,3 +1,5 @@
+import { joinParts } from '../../utils/text';
+import { yen } from '../../utils/yen';
 import { readAmount } from '../input';
 import { ledgersOf, type Ledgers } from '../ledgers';
 import { trimmed } from '../names';
@@ -8,10 +10,16 @@ import type { Roster } from './roster';
 const RECENT_GIFTS = 6;
 const RECENT_LEDGERS = 12;
 
+type GiftPlan = Pick<Draft, 'ticked' | 'own' | 'mode' | 'item' | 'amount'>;
+
+export function commonGift({ item, amount }: Pick<Draft, 'item' | 'amount'>): Gift {
+  return { item: trimmed(item), amount: readAmount(amount).value ?? null };
+}
+
 /** What each person would get without an item or amount of their own. */
-export function usualGifts(draft: Draft, roster: Roster): (personId: string) => Gift {
+export function usualGifts(draft: GiftPlan, roster: Roster): (personId: string) => Gift {
   if (draft.mode === 'oneItem') {
-    const common = { item: trimmed(draft.item), amount: readAmount(draft.amount).value ?? null };
+    const common = commonGift(draft);
     return () => common;
   }
   return id => {
@@ -20,7 +28,7 @@ export function usualGifts(draft: Draft, roster: Roster): (personId: string) => 
   };
 }
 
-export function giftsOf(draft: Draft, roster: Roster): (personId: string) => Gift {
+export function giftsOf(draft: GiftPlan, roster: Roster): (personId: string) => Gift {
   const usual = usualGifts(draft, roster);
   return id => (draft.own.has(id) ? { ...usual(id), ...draft.own.get(id) } : usual(id));
 }
@@ -33,7 +41,7 @@ export function ownPart({ item, amount }: Gift, usual: Gift): Partial<Gift> {
   return amount === usual.amount ? {} : { amount };
 }
 
-export function draftTotal(draft: Draft, roster: Roster): number {
+export function draftTotal(draft: GiftPlan, roster: Roster): number {
   const giftOf = giftsOf(draft, roster);
   return [...draft.ticked].reduce((sum, id) => sum + (giftOf(id).amount ?? 0), 0);
 }
@@ -59,4 +67,8 @@ export function recentGifts(ledgers: Ledgers, bookId: string, direction: Directi
     }
   }
   return [...gifts.values()];
+}
+
+export function giftText({ item, amount = null }: Partial<Gift>): string {
+  return joinParts([item, yen(amount)]);
 }

@@ -2,7 +2,7 @@ import type { Backup } from '../../../gifts/backup/format';
 import type { Tally } from '../../../gifts/backup/planImport';
 import { withCommas } from '../../../utils/yen';
 import { limits } from '../../limits';
-import { counted, records } from './common';
+import { counted } from './common';
 
 const ENTITIES = { books: 'Book', people: 'Person', records: 'Record' };
 
@@ -29,14 +29,12 @@ export const data = {
   },
   importing: {
     previewTitle: 'Import this backup?',
-    previewHeadline: (count: number): string => `${records(count)} to add`,
     previewTally: ({ added, merged, skipped }: Tally): string =>
       `${withCommas(added)} new, ${merged ? `${withCommas(merged)} to merge, ` : ''}${withCommas(skipped)} already here`,
     previewNote: 'Nothing already on this phone is changed or removed.',
     merging: (books: string[], into: string): string =>
       `The free app keeps one book, so ${books.map(name => `“${name}”`).join(', ')} will be merged into “${into}”, and people with the same name will become one. If you bought Pro, restore it first to keep the books apart.`,
     confirm: 'Import',
-    reportTitle: 'Import finished',
     tally: ({ added, merged, skipped }: Tally): string =>
       `${withCommas(added)} added, ${merged ? `${withCommas(merged)} merged, ` : ''}${withCommas(skipped)} skipped`,
     collections: { records: 'Records: ', people: 'People: ', books: 'Books: ' },

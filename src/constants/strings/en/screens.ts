@@ -67,8 +67,7 @@ export const screens = {
   },
   books: {
     title: 'Books',
-    current: 'Open',
-    locked: 'Locked',
+    current: 'Current',
     lockedCount: (count: number): string =>
       `${counted('other book')(count)} locked until Pro is restored; backups still hold all`,
     name: 'Book name',
@@ -120,6 +119,7 @@ export const screens = {
     active: 'Pro is active',
     unavailable: 'Purchases are not available in this build.',
     outcomes: {
+      waiting: 'Waiting for the store…',
       unlocked: 'Pro is active. Thank you!',
       cancelled: 'The purchase was cancelled.',
       notFound: 'The store has no Pro purchase for this store account.',

@@ -27,14 +27,12 @@ export const data: typeof english = {
   },
   importing: {
     previewTitle: 'このバックアップを取り込みますか？',
-    previewHeadline: count => `記録を${records(count)}追加します`,
     previewTally: ({ added, merged, skipped }) =>
       `新規${records(added)}、${merged ? `統合${records(merged)}、` : ''}登録済み${records(skipped)}`,
     previewNote: 'この端末にある記録は、変わることも消えることもありません。',
     merging: (books, into) =>
       `無料版の帳面は1冊です。${books.map(name => `「${name}」`).join('')}は「${into}」にまとめられ、同じ名前の方は1人になります。Proを購入済みなら、先に復元すると別の帳面のまま取り込めます。`,
     confirm: '取り込む',
-    reportTitle: '取り込みが終わりました',
     tally: ({ added, merged, skipped }) =>
       `追加${records(added)}、${merged ? `統合${records(merged)}、` : ''}登録済み${records(skipped)}`,
     collections: { records: '記録：', people: 'お相手：', books: '帳面：' },

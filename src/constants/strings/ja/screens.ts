@@ -69,7 +69,6 @@ export const screens: typeof english = {
   books: {
     title: '帳面',
     current: '使用中',
-    locked: 'ロック中',
     lockedCount: count => `ほかの${count}冊はProを復元すると開けます（バックアップには含まれます）`,
     name: '帳面の名前',
     create: '新しい帳面',
@@ -118,6 +117,7 @@ export const screens: typeof english = {
     active: 'Proをご利用中です',
     unavailable: 'このビルドでは購入できません。',
     outcomes: {
+      waiting: 'ストアの応答を待っています…',
       unlocked: 'Proが使えるようになりました。ありがとうございます。',
       cancelled: '購入を取りやめました。',
       notFound: 'このストアのアカウントには、Proの購入が見つかりません。',
