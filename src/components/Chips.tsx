@@ -21,7 +21,7 @@ export function Chips<T>({ items, labelOf, onPick }: Props<T>): ReactElement | n
       contentContainerStyle={tw`gap-1.5 px-4`}
     >
       {items.map((item, index) => (
-        <Tap key={index} onPress={() => onPick(item)} style={tw`justify-end`}>
+        <Tap key={index} onPress={() => onPick(item)} style={tw`justify-end pt-2`}>
           <Txt
             size="small"
             numberOfLines={1}

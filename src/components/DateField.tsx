@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings, useToday } from '../hooks/store';
 import { DateChooser } from './DateChooser';
+import { FieldLabel } from './Field';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { tw } from './tw';
@@ -23,9 +24,7 @@ export function DateField({ label, value, placeholder, onChange, children }: Pro
   const shown = value === null ? placeholder : strings.date(value);
   return (
     <View>
-      <Txt size="small" aria-hidden>
-        {label}
-      </Txt>
+      <FieldLabel text={label} />
       <View style={tw`flex-row gap-2`}>
         <Tap
           aria-label={`${label}: ${shown}`}

@@ -11,6 +11,7 @@ import { colors } from '../constants/colors';
 import { fonts } from '../constants/fonts';
 import { Announcement } from './Announcement';
 import { Icon, type IconName } from './Icon';
+import { useTextScale } from './TextScale';
 import { tw } from './tw';
 import { Txt } from './Txt';
 
@@ -22,7 +23,8 @@ const INPUT: TextStyle = {
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
-const LINES: TextStyle = { ...INPUT, ...tw`h-28`, textAlignVertical: 'top' };
+const LINES: TextStyle = { ...INPUT, textAlignVertical: 'top' };
+const LINES_HEIGHT = 116;
 
 export interface FieldProps extends Omit<
   TextInputProps,
@@ -36,10 +38,20 @@ export interface FieldProps extends Omit<
   icon?: IconName;
   prefix?: string;
   hint?: string;
-  error?: string;
+  /** A message to show beneath, or true if the form shows it. */
+  error?: string | boolean;
   /** Return calls `onSubmitEditing` and leaves the keyboard up. */
   keepsKeyboard?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+/** Screen readers skip it, because the control below carries the same name. */
+export function FieldLabel({ text }: { text: string }): ReactElement {
+  return (
+    <Txt size="small" aria-hidden>
+      {text}
+    </Txt>
+  );
 }
 
 /**
@@ -50,18 +62,16 @@ export function Field(props: FieldProps): ReactElement {
   const { label, initialText, icon, prefix, hint, error, keepsKeyboard, style, ...input } = props;
   const [defaultValue] = useState(initialText);
   const [focused, setFocused] = useState(false);
+  const height = LINES_HEIGHT * useTextScale();
   const edge = error ? 'danger' : focused ? 'navy' : 'outline';
   return (
     <View style={style}>
-      {!icon && (
-        <Txt size="small" aria-hidden>
-          {label}
-        </Txt>
-      )}
+      {!icon && <FieldLabel text={label} />}
       <View
         style={tw.style(
           `flex-row items-center gap-2 rounded bg-white border-${edge}`,
           focused ? 'border-2 px-[11px]' : 'border px-3 py-px',
+          input.multiline && { height },
         )}
       >
         {icon && <Icon name={icon} color="muted" />}
@@ -86,7 +96,7 @@ export function Field(props: FieldProps): ReactElement {
           onBlur={() => setFocused(false)}
         />
       </View>
-      {error !== undefined && error !== '' && <Announcement text={error} tone="problem" />}
+      {typeof error === 'string' && <Announcement text={error} tone="problem" />}
       {hint !== undefined && (
         <Txt size="small" color="muted">
           {hint}

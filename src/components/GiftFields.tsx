@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import type { Problems } from '../gifts/input';
 import { useStrings } from '../hooks/store';
+import { Announcement } from './Announcement';
 import { Field } from './Field';
 import { useTextScale } from './TextScale';
 import { tw } from './tw';
@@ -27,31 +28,37 @@ export function GiftFields(props: Props): ReactElement {
   const amountRef = useRef<TextInput>(null);
   const basis = { flexBasis: AMOUNT_WIDTH * useTextScale() };
   return (
-    <View style={tw`flex-row flex-wrap items-start gap-2`}>
-      <Field
-        label={labels.item}
-        initialText={initial.item}
-        error={problems.item && strings.problems[problems.item]}
-        onChangeText={text => onChange('item', text)}
-        onFocus={onFocus}
-        enterKeyHint="next"
-        keepsKeyboard
-        onSubmitEditing={() => amountRef.current?.focus()}
-        style={[tw`shrink grow-100`, basis]}
-      />
-      <Field
-        ref={amountRef}
-        label={labels.amount}
-        prefix="¥"
-        inputMode="numeric"
-        initialText={initial.amount}
-        error={problems.amount && strings.problems[problems.amount]}
-        onChangeText={text => onChange('amount', text)}
-        onFocus={onFocus}
-        keepsKeyboard={onNext !== undefined}
-        onSubmitEditing={onNext}
-        style={[tw`shrink grow`, basis]}
-      />
+    <View>
+      <View style={tw`flex-row flex-wrap items-start gap-2`}>
+        <Field
+          label={labels.item}
+          initialText={initial.item}
+          error={Boolean(problems.item)}
+          onChangeText={text => onChange('item', text)}
+          onFocus={onFocus}
+          enterKeyHint="next"
+          keepsKeyboard
+          onSubmitEditing={() => amountRef.current?.focus()}
+          style={[tw`shrink grow-100`, basis]}
+        />
+        <Field
+          ref={amountRef}
+          label={labels.amount}
+          prefix="¥"
+          inputMode="numeric"
+          initialText={initial.amount}
+          error={Boolean(problems.amount)}
+          onChangeText={text => onChange('amount', text)}
+          onFocus={onFocus}
+          keepsKeyboard={onNext !== undefined}
+          onSubmitEditing={onNext}
+          style={[tw`shrink grow`, basis]}
+        />
+      </View>
+      {[problems.item, problems.amount].map(
+        problem =>
+          problem && <Announcement key={problem} tone="problem" text={strings.problems[problem]} />,
+      )}
     </View>
   );
 }

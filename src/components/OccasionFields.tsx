@@ -4,31 +4,24 @@ import { useStrings } from '../hooks/store';
 import { Choices } from './Choices';
 import { YearField, type YearHandle } from './YearField';
 
+export function DirectionChoice(props: {
+  value: Direction;
+  onChange(direction: Direction): void;
+}): ReactElement {
+  const { fields, directions } = useStrings();
+  return <Choices label={fields.direction} options={DIRECTIONS} names={directions} {...props} />;
+}
+
 export interface OccasionFieldsProps {
-  value: Occasion & { direction?: Direction };
+  value: Occasion;
   onChange(choice: Partial<Occasion>): void;
-  onDirection?(direction: Direction): void;
   yearRef: Ref<YearHandle>;
 }
 
-export function OccasionFields({
-  value,
-  onChange,
-  onDirection,
-  yearRef,
-}: OccasionFieldsProps): ReactElement {
-  const { fields, directions, categories } = useStrings();
+export function OccasionFields({ value, onChange, yearRef }: OccasionFieldsProps): ReactElement {
+  const { fields, categories } = useStrings();
   return (
     <>
-      {value.direction && onDirection && (
-        <Choices
-          label={fields.direction}
-          options={DIRECTIONS}
-          names={directions}
-          value={value.direction}
-          onChange={onDirection}
-        />
-      )}
       <Choices
         label={fields.category}
         options={CATEGORIES}

@@ -3,6 +3,9 @@ import { PixelRatio } from 'react-native';
 import { tw } from './tw';
 import { BODY_LINE_HEIGHT, Txt } from './Txt';
 
+/** From this scale up, layouts give words more of the screen. */
+export const LARGE_TEXT = 1.4;
+
 const TextScaleContext = createContext(1);
 
 /** How many times its ordinary size body text is drawn. */

@@ -59,6 +59,7 @@ export function YearField({ ref, year, onChange }: Props): ReactElement {
           key={field.key}
           label={fields.year}
           inputMode="numeric"
+          error={field.refused}
           initialText={field.text}
           onChangeText={text => {
             setField({ ...field, text, refused: false });

@@ -26,6 +26,7 @@ export class Core {
       progress: null,
       importing: null,
       proSheetOpen: false,
+      invitingReminders: false,
       notificationsDenied: false,
     }));
   }

@@ -84,6 +84,9 @@ export function entryActions(core: Core): EntryActions {
         {
           alongside: ({ before, change }) => ({
             drafts: withDraft(core, draft.bookId, null),
+            ...(change.marks?.remindersOffered !== before.marks.remindersOffered && {
+              invitingReminders: true,
+            }),
             undo: {
               kind: 'save',
               draft: { ...draft, edited: true },

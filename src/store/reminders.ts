@@ -13,7 +13,7 @@ import type { Core } from './core';
 export interface ReminderActions {
   /** Turning on asks for permission, and resolves to whether reminders are now on. */
   turn(on: boolean): Promise<boolean>;
-  declineInvitation(): Promise<boolean>;
+  declineInvitation(): void;
   /** Makes the system's schedule match the records. */
   sync(): Promise<void>;
   /** Opens the book that a tapped notification is about. Null if that book cannot be opened. */
@@ -55,14 +55,14 @@ export function reminderActions(core: Core): ReminderActions {
   return {
     async turn(on) {
       const notificationsOn = on && (await notifications.requestPermission());
-      core.set({ notificationsDenied: on && !notificationsOn });
+      core.set({ invitingReminders: false, notificationsDenied: on && !notificationsOn });
       await core.commit(() => ({
         settings: { notificationsOn },
         marks: { remindersOffered: true },
       }));
       return notificationsOn;
     },
-    declineInvitation: () => core.commit(() => ({ marks: { remindersOffered: true } })),
+    declineInvitation: () => core.set({ invitingReminders: false }),
     sync: () => enqueue(sync),
     async follow(link) {
       const destination = v.parse(DestinationSchema, JSON.parse(link));

@@ -39,5 +39,7 @@ export interface State {
   progress: Progress | null;
   importing: ImportStep | null;
   proSheetOpen: boolean;
+  /** The one invitation to reminders, made by the first seasonal save, is unanswered. */
+  invitingReminders: boolean;
   notificationsDenied: boolean;
 }

@@ -5,6 +5,7 @@ import type { Named } from '../nameSearch';
 import { enlist } from '../people';
 import { makeRecord, NO_RETURN } from '../records';
 import type { Marks } from '../schemas';
+import { isSeason } from '../seasons';
 import { must, type Shelf } from '../shelf';
 import type { Draft } from './draft';
 import { giftsOf } from './gifts';
@@ -58,7 +59,10 @@ export function saveDraft(shelf: Shelf, typed: Draft, moment: Moment): Change {
   return {
     people: { put: enlist(shelf, bookId, people, moment) },
     records: { put: records },
-    marks: { savedDrafts: [...otherBooks, { bookId, draftId: draft.id }] },
+    marks: {
+      savedDrafts: [...otherBooks, { bookId, draftId: draft.id }],
+      remindersOffered: shelf.marks.remindersOffered || isSeason(draft.category),
+    },
   };
 }
 

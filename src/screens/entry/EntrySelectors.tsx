@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { DateChooser } from '../../components/DateChooser';
+import { DirectionChoice } from '../../components/OccasionFields';
 import { OccasionSheet } from '../../components/OccasionSheet';
 import { SelectorRow } from '../../components/SelectorRow';
 import { commonGift, giftText } from '../../gifts/entry/gifts';
@@ -33,12 +34,12 @@ export const EntrySelectors = memo(function EntrySelectorRows(): ReactElement {
         onPress={() => setOpen('date')}
       />
       {open === 'occasion' && (
-        <OccasionSheet
-          value={shown}
-          onChange={choose}
-          onDirection={direction => entry.edit(draft => ({ ...draft, direction }))}
-          onClose={close}
-        />
+        <OccasionSheet value={shown} onChange={choose} onClose={close}>
+          <DirectionChoice
+            value={shown.direction}
+            onChange={direction => entry.edit(draft => ({ ...draft, direction }))}
+          />
+        </OccasionSheet>
       )}
       {open === 'date' && (
         <DateChooser

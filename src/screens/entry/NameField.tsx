@@ -34,6 +34,7 @@ export function NameField({ ref, flow, onAdd, onFocus }: Props): ReactElement {
           icon="account-plus-outline"
           label={strings.entry.addName}
           initialText={nameText}
+          error={Boolean(problem)}
           autoCapitalize="words"
           enterKeyHint="next"
           keepsKeyboard

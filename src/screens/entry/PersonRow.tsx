@@ -5,6 +5,7 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Inert } from '../../components/Inert';
 import { Tap } from '../../components/Tap';
+import { LARGE_TEXT, useTextScale } from '../../components/TextScale';
 import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
 import { colors } from '../../constants/colors';
@@ -31,6 +32,7 @@ function PersonRowView({ person, roster, onEdit }: Props): ReactElement {
     own: draft.own.get(id),
     mode: draft.mode,
   }));
+  const box = useTextScale() < LARGE_TEXT ? tw`h-5.5 w-5.5` : tw`h-8 w-8`;
   const stored = roster.stored.get(id);
   const lastYear = roster.lastYear.get(id);
   const thisYear = roster.thisYear.get(id);
@@ -61,7 +63,7 @@ function PersonRowView({ person, roster, onEdit }: Props): ReactElement {
             value={ticked}
             disabled={locked}
             color={ticked ? colors.navy : colors.muted}
-            style={tw`h-5.5 w-5.5`}
+            style={box}
           />
         </Inert>
         <View style={tw`flex-1`}>

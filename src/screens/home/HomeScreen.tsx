@@ -29,6 +29,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen title={bookName} ground="page" onTitlePress={() => withPro(go.books)}>
       <List
+        key={book.bookId}
         data={rows}
         renderItem={renderIndexRow}
         ListHeaderComponent={

@@ -1,10 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { OfferBlock } from '../../components/OfferBlock';
 import { RecordRow } from '../../components/RecordRow';
+import { useTextScale } from '../../components/TextScale';
 import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
 import { UndoBar } from '../../components/UndoBar';
@@ -19,12 +20,22 @@ import { yen } from '../../utils/yen';
 import { ReminderInvitation } from './ReminderInvitation';
 import { YearTab } from './YearTab';
 
+/** On a lower screen, or with larger text, the selector and the tabs scroll away with the rows. */
+const ROOM_TO_PIN = 600;
+
+interface Props {
+  occasion: Occasion;
+  /** Stands above the tabs. */
+  children: ReactNode;
+}
+
 /** A ledger and, on a second tab, the same one of the year before. */
-export function LedgerPages({ occasion }: { occasion: Occasion }): ReactElement {
+export function LedgerPages({ occasion, children }: Props): ReactElement {
   const strings = useStrings();
   const text = strings.ledger;
   const openEntry = useOpenEntry();
   const book = useBook();
+  const pinned = useWindowDimensions().height / useTextScale() >= ROOM_TO_PIN;
   const { current, previous, offer, given } = useMemo(() => {
     const ledger = ledgerOf(book.ledgers, book.bookId, occasion);
     return {
@@ -52,8 +63,9 @@ export function LedgerPages({ occasion }: { occasion: Occasion }): ReactElement 
     return <RecordRow record={item} />;
   }
 
-  return (
+  const top = (
     <>
+      {children}
       <View role="tablist" style={tw`flex-row bg-band px-4 py-1`}>
         <YearTab
           label={text.tab(current.year, current.records.length)}
@@ -69,11 +81,22 @@ export function LedgerPages({ occasion }: { occasion: Occasion }): ReactElement 
           onPress={() => setLookingBackFrom(occasion)}
         />
       </View>
+    </>
+  );
+
+  return (
+    <>
+      {pinned && top}
       <List
         key={shown.year + shown.category}
         data={shown.records}
         renderItem={renderRecord}
-        ListHeaderComponent={lookingBack ? offerBlock : <ReminderInvitation />}
+        ListHeaderComponent={
+          <>
+            {!pinned && top}
+            {lookingBack ? offerBlock : <ReminderInvitation />}
+          </>
+        }
         ListFooterComponent={lookingBack ? null : offerBlock}
         ListEmptyComponent={
           <EmptyState

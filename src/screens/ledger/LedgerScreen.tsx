@@ -18,13 +18,14 @@ export function LedgerScreen({
   const [choosing, setChoosing] = useState(false);
   return (
     <Screen back title={strings.ledger.title} tools={<LedgerMenus occasion={occasion} />}>
-      <SelectorRow
-        icon="gift-outline"
-        name={strings.fields.category}
-        value={strings.occasion(occasion)}
-        onPress={() => setChoosing(true)}
-      />
-      <LedgerPages occasion={occasion} />
+      <LedgerPages occasion={occasion}>
+        <SelectorRow
+          icon="gift-outline"
+          name={strings.fields.category}
+          value={strings.occasion(occasion)}
+          onPress={() => setChoosing(true)}
+        />
+      </LedgerPages>
       <BannerSlot />
       {choosing && (
         <OccasionSheet

@@ -23,6 +23,7 @@ export function ProSheet(): ReactElement | null {
       <Pressable aria-hidden tabIndex={-1} onPress={close} style={tw`flex-1 bg-scrim`} />
       <BottomSheet
         enablePanDownToClose
+        overDragResistanceFactor={0}
         topInset={top + 16}
         onClose={close}
         // The library's own parts are announced in English as sliders, and would hide the content.

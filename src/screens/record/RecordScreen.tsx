@@ -7,7 +7,7 @@ import { Field } from '../../components/Field';
 import { GiftFields } from '../../components/GiftFields';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
-import { OccasionFields } from '../../components/OccasionFields';
+import { DirectionChoice, OccasionFields } from '../../components/OccasionFields';
 import { ActionBar, Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/Sheet';
 import { tw } from '../../components/tw';
@@ -65,18 +65,14 @@ export function RecordScreen({
   return (
     <Screen back coversTabs title={ref ? text.editTitle : text.newTitle}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 p-4`}>
+        <DirectionChoice value={form.direction} onChange={direction => change({ direction })} />
         <PersonField {...state} />
         <GiftFields
           initial={form}
           problems={problems}
           onChange={(field, typed) => change({ [field]: typed })}
         />
-        <OccasionFields
-          value={form}
-          yearRef={yearRef}
-          onChange={choose}
-          onDirection={direction => change({ direction })}
-        />
+        <OccasionFields value={form} yearRef={yearRef} onChange={choose} />
         <DateField label={fields.date} value={form.date} onChange={date => choose({ date })} />
         {form.direction === 'received' && <ReturnFields {...state} />}
         <Field

@@ -5,6 +5,7 @@ import { ConfirmSheet } from '../../components/Sheet';
 import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
 import { allRecords } from '../../gifts/ledgers';
+import { isPlaceholder } from '../../gifts/placeholders';
 import { useActions, useAppState, useStrings } from '../../hooks/store';
 import { useAttempt } from '../../hooks/useAttempt';
 import { joinParts } from '../../utils/text';
@@ -22,7 +23,7 @@ export function DamageScreen(): ReactElement {
   const missing = joinParts(KINDS.map(kind => lost && lost[kind] > 0 && count[kind](lost[kind])));
   const readable = joinParts([
     count.records(allRecords(shelf.ledgers).length),
-    count.people(shelf.people.size),
+    count.people([...shelf.people.values()].filter(person => !isPlaceholder(person)).length),
   ]);
 
   async function goOn(): Promise<void> {

@@ -36,7 +36,7 @@ const problems: Record<ListProblem, string> = {
   itemRequired: 'Enter the item.',
   itemTooLong: `An item can have up to ${limits.item} characters.`,
   memoTooLong: `A memo can have up to ${limits.memo} characters.`,
-  amountInvalid: `Enter whole yen, from 0 to ${withCommas(limits.amount)}.`,
+  amountInvalid: `Enter the amount in whole yen, from 0 to ${withCommas(limits.amount)}.`,
   yearInvalid: `Enter a year from ${limits.firstYear} to ${limits.lastYear}.`,
   nobodyTicked: 'Tick or add at least one person.',
   extraColumns: 'Too many columns. Copy only name, item and amount, or include the heading row.',

@@ -17,7 +17,7 @@ export const data = {
     saveToFolder: 'Save backup to a folder',
     import: 'Import backup',
     never: 'No backup yet',
-    neverHint: 'This phone holds the only copy of your records.',
+    neverHint: 'Make one, in case this phone is lost or breaks.',
     last: (date: string): string => `Last backup: ${date}`,
     changed: 'Your records have changed since.',
     unchanged: 'Nothing has changed since.',

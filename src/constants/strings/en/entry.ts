@@ -48,7 +48,7 @@ export const entry = {
   list: {
     title: 'Add a list',
     field: 'Names',
-    hint: 'One name on each line, or parted by 、. Spreadsheet rows of name, item and amount work too.',
+    hint: 'Part names with new lines or 、 marks. Spreadsheet rows of name, item and amount work too.',
     tooLong: `A list can have up to ${withCommas(limits.listLines)} lines or names, and ${withCommas(limits.listCharacters)} characters. Add it in parts.`,
     add: (count: number): string => `Add ${counted('name')(count)}`,
     statuses: {

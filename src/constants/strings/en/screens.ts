@@ -23,7 +23,7 @@ export const screens = {
     emptyBody: 'Enter a gift once and tick everyone it goes to. It all stays on this phone.',
     firstGift: 'Add the first gift',
     restore: 'Restore from a backup',
-    noBackup: 'Some records have no backup yet',
+    noBackup: 'Make a backup of your latest records',
     continueDraft: (occasion: string): string => `Continue unfinished entry: ${occasion}`,
   },
   ledger: {

@@ -41,7 +41,7 @@ export const common: typeof english = {
     itemRequired: '品物を入力してください。',
     itemTooLong: `品物は${limits.item}文字までです。`,
     memoTooLong: `メモは${limits.memo}文字までです。`,
-    amountInvalid: `0〜${withCommas(limits.amount)}の整数で入力してください。`,
+    amountInvalid: `金額は0〜${withCommas(limits.amount)}の整数で入力してください。`,
     yearInvalid: `${limits.firstYear}〜${limits.lastYear}の西暦で入力してください。`,
     nobodyTicked: 'お相手を1人以上選ぶか、追加してください。',
     extraColumns: '列が多すぎます。名前・品物・金額だけにするか、見出しの行も含めてください。',

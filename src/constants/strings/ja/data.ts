@@ -15,7 +15,7 @@ export const data: typeof english = {
     saveToFolder: 'バックアップをフォルダに保存',
     import: 'バックアップを取り込む',
     never: 'バックアップはまだありません',
-    neverHint: '記録はこの端末の中にしかありません。',
+    neverHint: '端末の紛失や故障に備えて作っておきましょう。',
     last: date => `前回のバックアップ：${date}`,
     changed: 'その後、記録が変わっています。',
     unchanged: 'その後の変更はありません。',

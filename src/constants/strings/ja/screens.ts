@@ -24,7 +24,7 @@ export const screens: typeof english = {
     emptyBody: '品物を一度入力して、贈る方に印を付けるだけです。記録はこの端末の中だけに残ります。',
     firstGift: '最初の贈り物を記録する',
     restore: 'バックアップから戻す',
-    noBackup: 'バックアップしていない記録があります',
+    noBackup: '最新の記録をバックアップする',
     continueDraft: occasion => `入力の続き：${occasion}`,
   },
   ledger: {
@@ -47,7 +47,7 @@ export const screens: typeof english = {
   },
   returns: {
     title: 'お返し待ち',
-    hint: 'お返しが済んだら、黄色の札を押してください。',
+    hint: '済んだら「お返し待ち」を押します。',
     emptyTitle: 'お返し待ちはありません',
     emptyBody: 'いただき物を記録すると、お返しが済むまでここに残ります。',
     add: 'いただき物を記録する',
