@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { createDeviceFiles } from '../../src/services/device/files';
 import { isIos, sendFile, settle, textOf } from './support/phone';
 
@@ -54,6 +54,16 @@ test('a file that is both the launch URL and an event is reported once', async (
   app.report(url);
   await app.listen();
   expect(await app.readArrivals()).toEqual(['once']);
+});
+
+test('a file that starts a new activity in a living process is reported once', async () => {
+  const app = launch();
+  await app.listen();
+  const [, onState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(sendFile('backup.json', 'again'));
+  ['active', 'background', 'active'].forEach(state => onState(state));
+  await settle();
+  expect(await app.readArrivals()).toEqual(['again']);
 });
 
 test('a listener that has stopped hears nothing', async () => {

@@ -1,6 +1,6 @@
 import { copyFile, DocumentDirectoryPath, readDir, stat } from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'expo-crypto';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { Files, IncomingFile } from '../files';
 import { newCachePath } from './cache';
 import { readBytes, removeQuietly, toPath } from './disk';
@@ -58,6 +58,12 @@ export function openInbox(): Inbox {
 
   // iOS gives a file that is sent again the same URL, so there every event counts.
   Linking.addEventListener('url', ({ url }) => post(url, IS_IOS ? randomUUID() : url));
+  // Android can start a new activity in a living process, and sends no event for its file.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      postLaunchFile().catch(console.warn);
+    }
+  });
 
   return {
     onIncoming(listener) {
