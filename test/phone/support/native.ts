@@ -73,7 +73,23 @@ export const dateDialog = { open: jest.fn(), dismiss: jest.fn() };
 export const print = { printToFileAsync: jest.fn() };
 export const localization = { getLocales: jest.fn(() => [{ languageCode: 'en' }]) };
 
+const gestures = {
+  install: () => true,
+  createGestureHandler() {},
+  attachGestureHandler() {},
+  updateGestureHandler() {},
+  dropGestureHandler() {},
+  flushOperations() {},
+};
+
+const initialWindowMetrics = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
 export const reactNativeModules = {
+  RNGestureHandlerModule: gestures,
+  RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics }) },
   ReactNativeFs: fileSystem,
   RNAsyncStorage: asyncStorage,
   NotifeeApiModule: notifee,

@@ -18,8 +18,11 @@ core.requireNativeModule = name => expoModules[name] ?? requireNativeModule(name
 // The same native modules answer after a test restarts the app with jest.resetModules.
 jest.doMock('expo-modules-core', () => core);
 
-afterEach(() => {
+beforeEach(() => {
   jest.clearAllMocks();
+});
+
+afterEach(() => {
   contentProvider.clear();
   storedValues.clear();
   fs.rmSync(phoneRoot, { recursive: true, force: true });
