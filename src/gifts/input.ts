@@ -28,7 +28,7 @@ export type Problem =
 export type Reading<T> =
   { value: T; problem?: undefined } | { value?: undefined; problem: Problem };
 
-const AMOUNT_PATTERN = /^[¥\\]? ?(\d+|\d{1,3}(?:[,、]\d{3})+) ?(?:円|yen)?$/i;
+const AMOUNT_PATTERN = /^[¥\\]? ?(\d+|\d{1,3}(?:[,、]\d{3})+) ?(?:円|yen|\.?-)?$/i;
 const UNITS_PATTERN = /^[¥\\]? ?(?=\d)(?:(\d+)万)?(?:(\d)千|(\d,?\d{3}))? ?円?$/;
 const YEAR_PATTERN = /^(\d{4}) ?年?$/;
 

@@ -66,9 +66,10 @@ export function saveRecord(
     searchNames(peopleOf(shelf.people, bookId), name).same[0]?.id ??
     moment.newId();
   const identity = before ?? { id: moment.newId(), bookId, createdAt: moment.now };
+  const newlyNamed = before?.personId === personId ? [] : [{ id: personId, name }];
   const record = makeRecord({ ...identity, personId }, input, moment.now);
   return {
-    people: { put: enlist(shelf, bookId, [{ id: personId, name }], moment) },
+    people: { put: enlist(shelf, bookId, newlyNamed, moment) },
     records: { put: [record], remove: before && !sameOccasion(before, record) ? [before] : [] },
   };
 }

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Button } from '../components/Button';
 import { tw } from '../components/tw';
 import { colors } from '../constants/colors';
-import { useActions, useAppState, useStrings } from '../hooks/store';
+import { useAppState, useStrings } from '../hooks/store';
 import { ImportFlow } from '../screens/overlays/ImportFlow';
 import { ProSheet } from '../screens/overlays/ProSheet';
 import { DamageScreen } from '../screens/recovery/DamageScreen';
-import { TroubleScreen } from '../screens/recovery/TroubleScreen';
+import { ReopenButton, TroubleScreen } from '../screens/recovery/TroubleScreen';
 import { AppStack } from './AppStack';
 
 /** Shows the app only once its book is open, so a failed read never looks like an empty book. */
 export function Gate(): ReactElement {
-  const { recovery, buttons } = useStrings();
-  const { lifecycle } = useActions();
+  const { recovery } = useStrings();
   const phase = useAppState(state => state.phase);
   switch (phase) {
     case 'loading':
@@ -32,7 +30,7 @@ export function Gate(): ReactElement {
     case 'unreachable':
       return (
         <TroubleScreen title={recovery.unreachableTitle} body={recovery.unreachableBody}>
-          <Button label={buttons.tryAgain} onPress={lifecycle.open} />
+          <ReopenButton />
         </TroubleScreen>
       );
     case 'ready':

@@ -16,7 +16,6 @@ export interface EntryActions {
   addPerson(person: { id?: string; name: string }): void;
   /** Adds the names in the draft's list field. */
   addList(): void;
-  discard(): void;
   /** Resolves to false if the draft was saved already. */
   save(): Promise<boolean>;
 }
@@ -47,7 +46,7 @@ export function entryActions(core: Core): EntryActions {
     );
   }
 
-  function replace(draft: Draft | null): void {
+  function replace(draft: Draft): void {
     const bookId = core.get().shelf.settings.currentBookId;
     core.set({ drafts: withDraft(core, bookId, draft), undo: null });
     keep(bookId, draft);
@@ -73,7 +72,6 @@ export function entryActions(core: Core): EntryActions {
         const entries = previewList(draft.listText, candidatesFor(draft.added, roster));
         return entries === 'tooLong' ? draft : withList(draft, entries, roster, newId);
       }),
-    discard: () => replace(null),
     async save() {
       const draft = selectDraft(core.get());
       if (!draft) {

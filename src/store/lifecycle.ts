@@ -9,8 +9,6 @@ export interface LifecycleActions {
   setDamageAside(): Promise<void>;
   /** Catches up with the clock and the language after time in the background. */
   refresh(): void;
-  /** Resolves when storage has no work left. */
-  settle(): Promise<void>;
 }
 
 export function lifecycleActions(core: Core): LifecycleActions {
@@ -50,6 +48,5 @@ export function lifecycleActions(core: Core): LifecycleActions {
         return wasShown ? opened.setAside() : opened;
       }),
     refresh: () => core.set({ today: core.moment().today, language: core.services.language() }),
-    settle: () => core.database.settle(),
   };
 }

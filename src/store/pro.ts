@@ -28,6 +28,7 @@ export function proActions(core: Core): ProActions {
       if (outcome === 'unlocked') {
         unlockedThisRun = true;
         await cache(true);
+        core.set({ proSheetOpen: false });
       }
       return outcome;
     };

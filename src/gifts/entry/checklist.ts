@@ -56,6 +56,11 @@ export function filterChecklist(checklist: Checklist, text: string): ChecklistRo
   return [...[...exact, ...partial].map(personRow), ...create, ...sectionRows('near', near)];
 }
 
+export function onlyPerson(rows: readonly ChecklistRow[]): Named | undefined {
+  const [first, second] = rows.filter(row => row.kind === 'person');
+  return second ? undefined : first?.person;
+}
+
 /** All and None act on the rows shown. All skips those who have had their gift. */
 export function withShownTicked(
   draft: Draft,

@@ -26,6 +26,8 @@ const HEADINGS: Record<Column, RegExp> = {
   item: /^(items?|gifts?|お?品(物|名|目)?|商品名?|贈り物|贈答品|ギフト|内容)$/,
   amount: /^(amount|price|cost|yen|金額|価格|値段|予算|円)(\(.*\))?$/,
 };
+const OTHER_HEADING =
+  /address|phone|tel|mail|note|memo|date|住所|郵便|〒|電話|備考|メモ|日|続柄|関係|敬称|ふりがな|フリガナ|よみ/;
 const TOTAL = /^(total|sum|合計|総計|小計|計)$/;
 
 export function splitLines(text: string): string[] {
@@ -43,13 +45,19 @@ const withoutMarkers = (text: string): string =>
 function columnsNamedBy(cells: string[]): Record<Column, number> | null {
   const keys = cells.map(nameKey);
   const find = (column: Column): number => keys.findIndex(key => HEADINGS[column].test(key));
-  const columns = { name: find('name'), item: find('item'), amount: find('amount') };
-  if (columns.name >= 0) {
-    return columns;
-  }
+  const [named, item, amount] = [find('name'), find('item'), find('amount')];
   // Whatever heads the column before "Item" and "Amount" heads the names.
-  const first = Math.min(columns.item, columns.amount);
-  return first > 0 ? { ...columns, name: first - 1 } : null;
+  const name = named >= 0 ? named : Math.min(item, amount) - 1;
+  // A heading in the user's own words is read by its place, unless it is plainly something else.
+  const byPlace = (place: number): number =>
+    [item, amount].includes(place) || OTHER_HEADING.test(keys[place] ?? '') ? -1 : place;
+  return name < 0
+    ? null
+    : {
+        name,
+        item: item >= 0 ? item : byPlace(name + 1),
+        amount: amount >= 0 ? amount : byPlace(name + 2),
+      };
 }
 
 /** Without a heading the columns are name, item, amount, after any row number. */

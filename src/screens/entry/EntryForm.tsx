@@ -5,7 +5,12 @@ import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
-import { buildChecklist, filterChecklist, type ChecklistRow } from '../../gifts/entry/checklist';
+import {
+  buildChecklist,
+  filterChecklist,
+  onlyPerson,
+  type ChecklistRow,
+} from '../../gifts/entry/checklist';
 import type { Named } from '../../gifts/nameSearch';
 import { useStrings } from '../../hooks/store';
 import { CommonGift } from './CommonGift';
@@ -27,6 +32,7 @@ export function EntryForm({ notice }: { notice: ReactNode }): ReactElement {
   const { added, nameText } = useDraftFields('added', 'nameText');
   const checklist = useMemo(() => buildChecklist(added, roster), [added, roster]);
   const rows = useMemo(() => filterChecklist(checklist, nameText), [checklist, nameText]);
+  const found = rows === checklist.rows ? undefined : onlyPerson(rows);
   const [editing, setEditing] = useState<Named | null>(null);
   const listRef = useRef<FlatList<ChecklistRow>>(null);
   const nameRef = useRef<TextInput>(null);
@@ -56,7 +62,14 @@ export function EntryForm({ notice }: { notice: ReactNode }): ReactElement {
   function renderRow({ item }: { item: ChecklistRow }): ReactElement {
     switch (item.kind) {
       case 'person':
-        return <PersonRow person={item.person} roster={roster} onEdit={setEditing} />;
+        return (
+          <PersonRow
+            person={item.person}
+            roster={roster}
+            onEdit={setEditing}
+            onFound={item.person === found ? flow.choose : undefined}
+          />
+        );
       case 'section':
         return <Band label={entry.sections[item.section]} />;
       case 'create':

@@ -21,9 +21,11 @@ interface Props {
   person: Named;
   roster: Roster;
   onEdit(person: Named): void;
+  /** Given to a search's only match: ticking it also ends the search. */
+  onFound?(person: Named): void;
 }
 
-function PersonRowView({ person, roster, onEdit }: Props): ReactElement {
+function PersonRowView({ person, roster, onEdit, onFound }: Props): ReactElement {
   const { entry: text, people } = useStrings();
   const { entry } = useActions();
   const { id, name } = person;
@@ -55,7 +57,11 @@ function PersonRowView({ person, roster, onEdit }: Props): ReactElement {
           ', ',
         )}
         disabled={locked}
-        onPress={() => entry.edit(draft => withTicks(draft, [id], !draft.ticked.has(id)))}
+        onPress={() =>
+          onFound && !ticked
+            ? onFound(person)
+            : entry.edit(draft => withTicks(draft, [id], !draft.ticked.has(id)))
+        }
         style={tw`min-h-13 flex-1 flex-row items-center gap-4 py-2 pl-4 pr-1`}
       >
         <Inert>

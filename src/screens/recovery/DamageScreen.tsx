@@ -9,12 +9,12 @@ import { isPlaceholder } from '../../gifts/placeholders';
 import { useActions, useAppState, useStrings } from '../../hooks/store';
 import { useAttempt } from '../../hooks/useAttempt';
 import { joinParts } from '../../utils/text';
-import { RescueButtons, TroubleScreen } from './TroubleScreen';
+import { ReopenButton, RescueButtons, TroubleScreen } from './TroubleScreen';
 
 const KINDS = ['records', 'people', 'books', 'drafts'] as const;
 
 export function DamageScreen(): ReactElement {
-  const { recovery, buttons, count } = useStrings();
+  const { recovery, count } = useStrings();
   const { lifecycle } = useActions();
   const attempt = useAttempt();
   const shelf = useAppState(state => state.shelf);
@@ -37,7 +37,7 @@ export function DamageScreen(): ReactElement {
         <Txt bold>{recovery.readable(readable)}</Txt>
         <Txt>{missing ? recovery.lost(missing) : recovery.nothingLost}</Txt>
       </View>
-      <Button label={buttons.tryAgain} onPress={lifecycle.open} />
+      <ReopenButton />
       <RescueButtons shareLabel={recovery.exportReadable} />
       <Button look="dangerOutline" label={recovery.goOn} onPress={() => setConfirming(true)} />
       {confirming && (

@@ -3,7 +3,8 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { useActions, useAppState, useStrings } from '../../hooks/store';
+import { useActions, useAppState, useAppStore, useStrings } from '../../hooks/store';
+import { showToast } from '../../hooks/toasts';
 import { useAttempt } from '../../hooks/useAttempt';
 
 interface Props {
@@ -21,6 +22,17 @@ export function TroubleScreen(props: Props): ReactElement {
       </ScrollView>
     </Screen>
   );
+}
+
+export function ReopenButton(): ReactElement {
+  const { buttons, recovery } = useStrings();
+  const { actions, state } = useAppStore();
+  async function reopen(): Promise<void> {
+    await actions.lifecycle.open();
+    const opened = state.getState().phase === 'ready';
+    showToast(opened ? 'success' : 'error', opened ? recovery.opened : recovery.stillUnreadable);
+  }
+  return <Button label={buttons.tryAgain} onPress={reopen} />;
 }
 
 /** Both ways to get a backup out of an app in trouble. */

@@ -93,6 +93,8 @@ export const data = {
     damagedBody: 'Nothing has been overwritten. Try again first: the trouble may pass.',
     readable: (what: string): string => `Readable: ${what}`,
     lost: (what: string): string => `Not readable: ${what}`,
+    opened: 'Your whole book was read',
+    stillUnreadable: 'It still cannot be read',
     nothingLost: 'No record, person or book is known to be missing.',
     exportReadable: 'Export what can be read',
     goOn: 'Go on without the damaged part',

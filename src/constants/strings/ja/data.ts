@@ -89,6 +89,8 @@ export const data: typeof english = {
       '何も上書きしていません。一時的な不具合のこともあるので、まずもう一度お試しください。',
     readable: what => `読めるもの：${what}`,
     lost: what => `読めないもの：${what}`,
+    opened: '帳面をすべて読めました',
+    stillUnreadable: 'やはり読めませんでした',
     nothingLost: '失われた記録・お相手・帳面は見つかっていません。',
     exportReadable: '読める分を書き出す',
     goOn: '読めない部分を除いて続ける',
