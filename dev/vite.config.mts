@@ -20,6 +20,7 @@ const worklets: Plugin = {
 
 export default defineConfig({
   root: import.meta.dirname,
+  cacheDir: `../node_modules/${process.env.PREVIEW_CACHE ?? '.vite'}`,
   plugins: [rnw(), worklets],
   optimizeDeps: { rolldownOptions: { plugins: [worklets] } },
   server: { host: '127.0.0.1' },
