@@ -46,6 +46,7 @@ export function GiftFields(props: Props): ReactElement {
           label={labels.amount}
           prefix="¥"
           inputMode="numeric"
+          inputAccessoryViewButtonLabel={strings.buttons.done}
           initialText={initial.amount}
           error={Boolean(problems.amount)}
           onChangeText={text => onChange('amount', text)}

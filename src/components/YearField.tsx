@@ -59,6 +59,7 @@ export function YearField({ ref, year, onChange }: Props): ReactElement {
           key={field.key}
           label={fields.year}
           inputMode="numeric"
+          inputAccessoryViewButtonLabel={buttons.done}
           error={field.refused}
           initialText={field.text}
           onChangeText={text => {

@@ -9,7 +9,7 @@ import { must, type Shelf } from '../gifts/shelf';
 import type { CachedFile } from '../services/files';
 import { fileStamp } from '../utils/dates';
 import type { Core } from './core';
-import { withProgress } from './progress';
+import { stage, withProgress } from './progress';
 
 export type BackupStamp = NonNullable<Marks['lastBackup']>;
 export type BackupRoute = 'share' | 'saveToFolder';
@@ -31,13 +31,14 @@ export function exportActions(core: Core): ExportActions {
 
   const writeBackup = (shelf: Shelf, now: Date): Promise<CachedFile> =>
     withProgress(core, 'exporting', async onProgress => {
-      const text = await backupText(backupOf(shelf), now.toISOString(), f => onProgress(f / 2));
+      const text = await backupText(backupOf(shelf), now.toISOString(), stage(onProgress, 1, 3));
       const name = `gift-record-book-${fileStamp(now)}.json`;
       const file = await files.write(name, 'application/json', text);
       const bytes = await files.readBytes(file);
       checkSize(bytes.length);
-      must(decode(bytes) === text, 'a file that reads back as it was written');
-      await readBackup(text, f => onProgress((1 + f) / 2));
+      const readBack = await decode(bytes, stage(onProgress, 2, 3));
+      must(readBack === text, 'a file that reads back as it was written');
+      await readBackup(text, stage(onProgress, 3, 3));
       return file;
     });
 

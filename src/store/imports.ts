@@ -6,7 +6,7 @@ import type { Shelf } from '../gifts/shelf';
 import type { IncomingFile } from '../services/files';
 import { createQueue } from '../utils/async';
 import type { Core } from './core';
-import { withProgress } from './progress';
+import { stage, withProgress } from './progress';
 
 /** Every file takes one path: check, preview, one commit, report. */
 export interface ImportActions {
@@ -41,7 +41,8 @@ export function importActions(core: Core): ImportActions {
   const read = (file: IncomingFile): Promise<Backup> =>
     withProgress(core, 'checking', async onProgress => {
       checkSize(file.size);
-      return readBackup(decode(await file.readBytes()), onProgress);
+      const text = await decode(await file.readBytes(), stage(onProgress, 1, 2));
+      return readBackup(text, stage(onProgress, 2, 2));
     }).finally(() => file.discard());
 
   const receive: ImportActions['receive'] = source =>

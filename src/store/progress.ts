@@ -26,3 +26,8 @@ export async function withProgress<T>(
     core.set({ progress: null });
   }
 }
+
+/** Reports one of several equal stages as its share of the whole. */
+export function stage(onProgress: OnProgress, number: number, of: number): OnProgress {
+  return fraction => onProgress((number - 1 + fraction) / of);
+}

@@ -181,7 +181,7 @@ test('check 12: offline use', async ({ phone, context }) => {
   await phone.tap(/^Ann,/);
   await phone.fill('Item', 'Ham');
   await phone.tap('Save');
-  await phone.tap(/^Ben,/, 'Delete', 'Delete');
+  await phone.tap(/^Ben,/, 'Delete', phone.inSheet('Delete'));
   await expect(phone.rows).toHaveText([/AnnHam/]);
   await phone.tap(phone.tab('Settings'));
   const { text } = await phone.download('Export backup');

@@ -31,8 +31,7 @@ test('a draft survives a reload into another season, and can be discarded', asyn
   await expect(phone.field('Add name')).toHaveValue('やま');
   await expect(phone.text('1 person')).toBeVisible();
 
-  await phone.tap('Discard');
-  await phone.tap('Discard');
+  await phone.tap('Discard', phone.inSheet('Discard'));
   await expect(phone.button('Occasion: Ochugen 2027 · Given')).toBeVisible();
   await expect(phone.field('Item')).toHaveValue('');
   await expect.poll(async () => Object.keys(await phone.storage()).join()).not.toContain('draft');

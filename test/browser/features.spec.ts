@@ -30,14 +30,30 @@ test('leaving a changed record asks first', async ({ phone }) => {
 
 test('people are renamed, archived, restored and, without records, deleted', async ({ phone }) => {
   await phone.open({ backup });
-  await phone.tap(/^Oseibo 2025/, /^Ben,/, 'Delete', 'Delete', phone.tab('People'), 'Ann');
+  await phone.tap(
+    /^Oseibo 2025/,
+    /^Ben,/,
+    'Delete',
+    phone.inSheet('Delete'),
+    phone.tab('People'),
+    'Ann',
+  );
   await expect(phone.sheet.getByRole('button')).toHaveText([/./, /Rename/, /Archive/]);
   await phone.tap('Rename');
   await phone.fill('Name', 'ｂｅｎ');
   await phone.tap('Save');
   await expect(phone.alert).toContainText('佐藤 誠（横浜）');
   await phone.fill('Name', 'Anne');
-  await phone.tap('Save', 'Ben', 'Delete', 'Delete', 'Anne', 'Archive', 'Anne Archived', 'Restore');
+  await phone.tap(
+    'Save',
+    'Ben',
+    'Delete',
+    phone.role('dialog', 'Delete Ben?').getByText('Delete', { exact: true }),
+    'Anne',
+    'Archive',
+    'Anne Archived',
+    'Restore',
+  );
   await expect(phone.role('button')).toHaveAccessibleName('Anne');
 });
 

@@ -25,6 +25,8 @@ export class NotABackup extends Error {
   }
 }
 
+const DECODED_AT_ONCE = 256 * 1024;
+
 const HeadSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.unknown() });
 const ListSchema = v.custom<unknown[]>(Array.isArray);
 const BodySchema = v.object({
@@ -49,8 +51,18 @@ function orFlaw<T>(kind: FileFlaw, attempt: () => T): T {
   }
 }
 
-export function decode(bytes: Uint8Array): string {
-  return orFlaw('encoding', () => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+/** In pieces, because the phone's decoder is JavaScript and would hold up the screen. */
+export async function decode(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let text = '';
+  for (let start = 0; start < bytes.length; start += DECODED_AT_ONCE) {
+    const end = start + DECODED_AT_ONCE;
+    await onProgress(start / bytes.length);
+    text += orFlaw('encoding', () =>
+      decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }),
+    );
+  }
+  return text;
 }
 
 function readBody(text: string): v.InferOutput<typeof BodySchema> {

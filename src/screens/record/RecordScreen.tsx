@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
 import { Field } from '../../components/Field';
@@ -36,6 +36,8 @@ export function RecordScreen({
   const state = useRecordForm(route.params);
   const { form, problems, change, choose } = state;
   const yearRef = useRef<YearHandle>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const memoRef = useRef<TextInput>(null);
   const [deleting, setDeleting] = useState(false);
   const [exit, setExit] = useState<Occasion | 'back' | null>(null);
 
@@ -64,7 +66,13 @@ export function RecordScreen({
 
   return (
     <Screen back coversTabs title={ref ? text.editTitle : text.newTitle}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 p-4`}>
+      <ScrollView
+        ref={scrollRef}
+        // iOS does not lift a field of several lines above the keyboard.
+        onLayout={() => memoRef.current?.isFocused() && scrollRef.current?.scrollToEnd()}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`gap-3 p-4`}
+      >
         <DirectionChoice value={form.direction} onChange={direction => change({ direction })} />
         <PersonField {...state} />
         <GiftFields
@@ -76,6 +84,7 @@ export function RecordScreen({
         <DateField label={fields.date} value={form.date} onChange={date => choose({ date })} />
         {form.direction === 'received' && <ReturnFields {...state} />}
         <Field
+          ref={memoRef}
           multiline
           label={fields.memo}
           initialText={form.memo}

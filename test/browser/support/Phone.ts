@@ -53,6 +53,11 @@ export class Phone {
     return this.role('button', name);
   }
 
+  /** For a button that has the name of the one that opened its sheet. */
+  inSheet(name) {
+    return this.sheet.getByRole('button', { name, exact: true });
+  }
+
   field(name) {
     return this.role('textbox', name);
   }
