@@ -37,8 +37,6 @@ export interface SampleSize {
   seed: number;
   /** The latest year with records. Earlier years are added until there are enough. */
   lastYear: number;
-  /** How many people each season of the latest year went to. Defaults to most of them. */
-  latestRecipients?: number;
 }
 
 export function seededRandom(seed: number): () => number {
@@ -99,9 +97,7 @@ export function sampleBackup(
       add(pick(people), pick(OTHER_OCCASIONS), year);
     }
     for (const season of ['oseibo', 'ochugen', 'onenga'] as const) {
-      const fixed = year === size.lastYear && size.latestRecipients;
-      const recipients = fixed ? people.slice(0, fixed) : people.filter(() => random() < 0.85);
-      recipients.forEach(person => add(person, season, year));
+      people.filter(() => random() < 0.85).forEach(person => add(person, season, year));
     }
   }
   return {
