@@ -15,7 +15,12 @@ import { createAppStore } from './src/store';
 import { remember } from './src/utils/collections';
 
 /** Android can mount the app anew in a living process, and storage must keep a single writer. */
-const storeFor = remember(createAppStore);
+const storeFor = remember((services: Services) => {
+  const store = createAppStore(services);
+  // Storage is read while the first frame is drawn.
+  void store.actions.lifecycle.open();
+  return store;
+});
 
 const renderCrash = (retry: () => void): ReactElement => <CrashScreen onRetry={retry} />;
 

@@ -1,6 +1,7 @@
-import { byId, groupInto } from '../utils/collections';
+import { byId, remember } from '../utils/collections';
 import { applyEdit, hasEdits, type Edit } from './change';
 import { CATEGORIES, type GiftRecord, type Occasion } from './schemas';
+import { sameOccasion } from './seasons';
 
 export interface Ledger extends Occasion {
   bookId: string;
@@ -19,6 +20,22 @@ const keyOf = (bookId: string, { year, category }: Occasion): string =>
   `${year} ${category} ${bookId}`;
 const keyOfRecord = (record: GiftRecord): string => keyOf(record.bookId, record);
 
+/** A ledger's records mostly come in a row, so a key is made only where the ledger changes. */
+function byLedger(records: readonly GiftRecord[] = []): Map<string, GiftRecord[]> {
+  const groups = new Map<string, GiftRecord[]>();
+  let group: GiftRecord[] = [];
+  for (const record of records) {
+    const first = group[0];
+    if (!first || first.bookId !== record.bookId || !sameOccasion(first, record)) {
+      const key = keyOfRecord(record);
+      group = groups.get(key) ?? [];
+      groups.set(key, group);
+    }
+    group.push(record);
+  }
+  return groups;
+}
+
 function summarise(bookId: string, { category, year }: Occasion, records: GiftRecord[]): Ledger {
   const given = records.filter(record => record.direction === 'given');
   return {
@@ -36,8 +53,8 @@ export function editLedgers(ledgers: Ledgers, edit: Edit<GiftRecord> | undefined
   if (!hasEdits(edit)) {
     return ledgers;
   }
-  const puts = groupInto(edit.put ?? [], keyOfRecord);
-  const removals = groupInto(edit.remove ?? [], keyOfRecord);
+  const puts = byLedger(edit.put);
+  const removals = byLedger(edit.remove);
   const edited = new Map(ledgers);
   for (const key of new Set([...puts.keys(), ...removals.keys()])) {
     const before = ledgers.get(key)?.records;
@@ -80,7 +97,7 @@ export function olderFirst(a: GiftRecord, b: GiftRecord): number {
 }
 
 /** Each recipient's gift by person id, in entry order. Of two gifts, the later one. */
-export function giftsGiven(ledger: Ledger): Map<string, GiftRecord> {
+export const giftsGiven = remember((ledger: Ledger): ReadonlyMap<string, GiftRecord> => {
   const gifts = new Map<string, GiftRecord>();
   for (const record of ledger.records) {
     const other = gifts.get(record.personId);
@@ -89,7 +106,7 @@ export function giftsGiven(ledger: Ledger): Map<string, GiftRecord> {
     }
   }
   return gifts;
-}
+});
 
 /** Oldest first. `kept` is a returned gift to leave in the place that it had. */
 export function pendingReturns(

@@ -30,13 +30,16 @@ function fits(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && characterCount(text) <= limit);
 }
 
+// One step for each field, not a pipe of several: launch runs these on every stored record.
 const textWhere = (test: (text: string) => boolean): v.GenericSchema<string> =>
   v.custom<string>(value => typeof value === 'string' && test(value));
 const textUpTo = (limit: number): v.GenericSchema<string> => textWhere(text => fits(text, limit));
 const nameUpTo = (limit: number): v.GenericSchema<string> =>
   textWhere(text => fits(text, limit) && !isBlank(text));
 const integerIn = (min: number, max: number): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+  v.custom<number>(
+    value => Number.isInteger(value) && Number(value) >= min && Number(value) <= max,
+  );
 
 export const IdSchema = textWhere(text => text !== '' && fits(text, limits.id));
 export const CountSchema = integerIn(0, Number.MAX_SAFE_INTEGER);

@@ -49,6 +49,9 @@ export function isCalendarDate(text: string): boolean {
   if (!DATE_PATTERN.test(text)) {
     return false;
   }
+  if (text.slice(8) <= '28') {
+    return true;
+  }
   const { year, month, day } = splitDate(text);
-  return day <= 28 || day <= daysInMonth(year, month);
+  return day <= daysInMonth(year, month);
 }

@@ -26,7 +26,8 @@ const history = () =>
 function rowsOf(app, text = '') {
   return filterChecklist(buildChecklist(app.draft.added, rosterFor(app.shelf, app.draft)), text);
 }
-const shown = (app, text) => rowsOf(app, text).map(row => row.person?.name ?? `[${row.key}]`);
+const shown = (app, text) =>
+  rowsOf(app, text).map(row => row.person?.name ?? `[${row.section ?? row.kind}]`);
 
 describe('the checklist', () => {
   test("shows the just added, last year's recipients, then everyone else", async () => {

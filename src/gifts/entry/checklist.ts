@@ -6,20 +6,14 @@ import type { Roster } from './roster';
 export type Section = 'lastYear' | 'others' | 'near';
 
 export type ChecklistRow =
-  | { kind: 'person'; key: string; person: Named }
-  | { kind: 'section'; key: string; section: Section }
-  | { kind: 'create'; key: string; name: string };
+  | { kind: 'person'; person: Named }
+  | { kind: 'section'; section: Section }
+  | { kind: 'create'; name: string };
 
-const personRow = (person: Named): ChecklistRow => ({
-  kind: 'person',
-  key: `person ${person.id}`,
-  person,
-});
+const personRow = (person: Named): ChecklistRow => ({ kind: 'person', person });
 
 function sectionRows(section: Section, people: Named[]): ChecklistRow[] {
-  return people.length > 0
-    ? [{ kind: 'section', key: section, section }, ...people.map(personRow)]
-    : [];
+  return people.length > 0 ? [{ kind: 'section', section }, ...people.map(personRow)] : [];
 }
 
 export interface Checklist {
@@ -51,8 +45,7 @@ export function filterChecklist(checklist: Checklist, text: string): ChecklistRo
   }
   const { same, partial, near } = searchNames(checklist.listed, text);
   const exact = [...same, ...searchNames(checklist.hidden, text).same];
-  const create: ChecklistRow[] =
-    exact.length > 0 ? [] : [{ kind: 'create', key: 'create', name: trimmed(text) }];
+  const create: ChecklistRow[] = exact.length > 0 ? [] : [{ kind: 'create', name: trimmed(text) }];
   return [...[...exact, ...partial].map(personRow), ...create, ...sectionRows('near', near)];
 }
 

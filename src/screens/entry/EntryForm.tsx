@@ -1,16 +1,11 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type FlatList, type TextInput } from 'react-native';
 import { Band } from '../../components/Band';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
-import {
-  buildChecklist,
-  filterChecklist,
-  onlyPerson,
-  type ChecklistRow,
-} from '../../gifts/entry/checklist';
+import type { ChecklistRow } from '../../gifts/entry/checklist';
 import type { Named } from '../../gifts/nameSearch';
 import { useStrings } from '../../hooks/store';
 import { CommonGift } from './CommonGift';
@@ -21,23 +16,24 @@ import { OwnGiftSheet } from './OwnGiftSheet';
 import { PersonRow } from './PersonRow';
 import { QuestionSheet } from './QuestionSheet';
 import { SaveBar } from './SaveBar';
-import { useDraftFields, useRoster } from './useDraft';
+import { useChecklist } from './useChecklist';
+import { useRoster } from './useDraft';
 import { useEntryFlow } from './useEntryFlow';
 import { useFold } from './useFold';
+
+/** A search then refills the rows that are there, which is quicker than making new ones. */
+const byPlace = (_: ChecklistRow, index: number): string => String(index);
 
 /** Nothing here follows the ticks: each row and the save bar follow them by themselves. */
 export function EntryForm({ notice }: { notice: ReactNode }): ReactElement {
   const { entry } = useStrings();
   const roster = useRoster();
-  const { added, nameText } = useDraftFields('added', 'nameText');
-  const checklist = useMemo(() => buildChecklist(added, roster), [added, roster]);
-  const rows = useMemo(() => filterChecklist(checklist, nameText), [checklist, nameText]);
-  const found = rows === checklist.rows ? undefined : onlyPerson(rows);
+  const fold = useFold();
+  const { rows, drawn, found } = useChecklist(roster, fold.rowsInView);
   const [editing, setEditing] = useState<Named | null>(null);
   const listRef = useRef<FlatList<ChecklistRow>>(null);
   const nameRef = useRef<TextInput>(null);
   const toTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  const fold = useFold();
   const unfold = (): void => {
     fold.setTypingNames(false);
     nameRef.current?.blur();
@@ -88,7 +84,8 @@ export function EntryForm({ notice }: { notice: ReactNode }): ReactElement {
     <>
       <List
         ref={listRef}
-        data={rows}
+        data={drawn}
+        keyExtractor={byPlace}
         renderItem={renderRow}
         onLayout={fold.onListLayout}
         ListHeaderComponent={
