@@ -28,7 +28,7 @@ const restrictImports = (files, patterns) => ({
 const layerRules = LAYERS.map((layer, depth) => {
   const above = LAYERS.slice(0, depth).flat();
   const upward = {
-    group: ['**/App', ...above.map(name => `**/../${name}/**`)],
+    group: ['**/App', ...above.map(name => `**/../${name}`)],
     allowTypeImports: true,
     message: 'Imports run down the layers only.',
   };

@@ -1,6 +1,6 @@
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '../src/gifts/backup/format';
 import { makeRecord, NO_RETURN } from '../src/gifts/records';
-import type { Category, GiftRecord, Person } from '../src/gifts/schemas';
+import { CATEGORIES, type Category, type GiftRecord, type Person } from '../src/gifts/schemas';
 import { isSeason, seasonStart } from '../src/gifts/seasons';
 
 const FAMILY_NAMES = (
@@ -22,14 +22,7 @@ const ITEMS = [
   'タオル',
 ];
 const AMOUNTS = [3000, 3000, 3500, 4000, 5000, 10_000];
-const OTHER_OCCASIONS: Category[] = [
-  'birth',
-  'wedding',
-  'school',
-  'recovery',
-  'condolence',
-  'other',
-];
+const OTHER_OCCASIONS = CATEGORIES.filter(category => !isSeason(category));
 
 export interface SampleSize {
   records: number;

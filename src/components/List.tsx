@@ -16,3 +16,6 @@ export function List<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }): R
     />
   );
 }
+
+/** For lists that change as the user types: refilling rows is quicker than making new ones. */
+export const byPlace = (_: unknown, index: number): string => String(index);

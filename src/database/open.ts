@@ -1,7 +1,7 @@
 import { startShelf } from '../gifts/books';
 import type { Change, Moment } from '../gifts/change';
 import type { Draft } from '../gifts/entry/draft';
-import { standInForLost, type PlaceholderNames } from '../gifts/placeholders';
+import { isPlaceholder, mendLinks, type PlaceholderNames } from '../gifts/placeholders';
 import { applyChange, EMPTY_SHELF, type Shelf } from '../gifts/shelf';
 import type { KeyValueStorage } from '../services/storage';
 import { ignore } from '../utils/async';
@@ -50,8 +50,7 @@ export async function openDatabase(
     loadPages(storage, 'merges', pages.merges),
   ]);
   const [books, people, records, merges] = loaded;
-  const currentBookId =
-    settings.currentBookId || books.sound[0]?.id || people.sound[0]?.bookId || moment.newId();
+  const currentBookId = settings.currentBookId || moment.newId();
   const database = new Database(storage, {
     rootText: head.rootText,
     unlevel: head.unlevel,
@@ -76,21 +75,22 @@ export async function openDatabase(
     return { phase: 'ready', database, drafts: new Map() };
   }
 
-  const salvage = (standIns: Change = {}): Change => ({
-    books: { put: books.salvaged.concat(standIns.books?.put ?? []) },
-    people: { put: people.salvaged.concat(standIns.people?.put ?? []) },
+  const salvage: Change = {
+    books: { put: books.salvaged },
+    people: { put: people.salvaged },
     records: { put: records.salvaged },
     merges: { put: merges.salvaged },
-  });
-  const standIns = standInForLost(applyChange(database.shelf, salvage()), names);
-  const readable = applyChange(database.shelf, salvage(standIns));
+  };
+  const salvaged = applyChange(database.shelf, salvage);
+  const mending = mendLinks(salvaged, names);
+  const readable = applyChange(salvaged, mending ?? {});
   const drafts = await loadDrafts(storage, readable);
   const rewritten = [...head.damaged, ...drafts.damaged];
   const damage: Damage = {
     keys: [...rewritten.map(value => value.key), ...loaded.flatMap(one => one.damagedKeys)].sort(),
     lost: {
-      books: Math.max(books.lost, standIns.books?.put?.length ?? 0),
-      people: Math.max(people.lost, standIns.people?.put?.length ?? 0),
+      books: Math.max(books.lost, mending?.books?.put?.length ?? 0),
+      people: Math.max(people.lost, mending?.people?.put?.filter(isPlaceholder).length ?? 0),
       records: records.lost,
       drafts: drafts.damaged.length,
     },
@@ -109,10 +109,11 @@ export async function openDatabase(
         await storage.setItem(keys.aside(key), text);
       }
     }
-    await database.commit(() => salvage(standIns));
+    await database.commit(() => salvage);
+    await database.commit(() => mending);
     return ready();
   }
 
-  const isSound = damage.keys.length + damage.lost.books + damage.lost.people === 0;
+  const isSound = damage.keys.length === 0 && !mending;
   return isSound ? ready() : { phase: 'damaged', damage, readable, setAside };
 }

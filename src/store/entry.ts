@@ -10,7 +10,8 @@ import type { State } from './state';
 export interface EntryActions {
   /** Begins a draft, in place of any other. */
   start(request: EntryRequest): void;
-  resume(): void;
+  /** Brings the draft up to date with changes made to the book since it began. */
+  catchUp(): void;
   edit(update: (draft: Draft) => Draft): void;
   /** Ticks a known person or, without an id, a new one, and clears the name field. */
   addPerson(person: { id?: string; name: string }): void;
@@ -62,7 +63,7 @@ export function entryActions(core: Core): EntryActions {
   const { newId } = core.services;
   return {
     start: request => replace(startDraft(core.get().shelf, request, core.moment())),
-    resume: () => edit(draft => reconcile(draft, rosterFor(core.get().shelf, draft))),
+    catchUp: () => edit(draft => reconcile(draft, rosterFor(core.get().shelf, draft))),
     edit,
     addPerson: ({ id = newId(), name }) =>
       edit(draft => withTypedPerson(draft, { id, name }, rosterFor(core.get().shelf, draft))),

@@ -52,19 +52,9 @@ test('restoring Pro from the preview keeps two books apart', async ({ phone, new
 
 test('a file shared with the app is imported as Windows saved it, and broken ones name their cause', async ({
   phone,
-  page,
 }) => {
   await phone.open();
   const text = JSON.stringify(backup, null, 2);
-  const share = content =>
-    page.evaluate(
-      bytes => {
-        const dataTransfer = new DataTransfer();
-        dataTransfer.items.add(new File([Uint8Array.from(bytes)], 'notes.txt'));
-        window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
-      },
-      [...Buffer.from(content)],
-    );
   for (const [content, cause] of [
     ['', 'It is empty'],
     [text.slice(0, 400), 'a part of it is missing'],
@@ -73,10 +63,10 @@ test('a file shared with the app is imported as Windows saved it, and broken one
     [text.replace('"version": 1', '"version": 2'), 'update the app'],
     [text.replace('2025-12-05', '2025-13-05'), 'Record 1 has a missing or impossible “date”'],
   ]) {
-    await share(content);
+    await phone.receive(content);
     await expect(phone.alert).toHaveText(new RegExp(`^This file is not a ledger backup.*${cause}`));
   }
-  await share(`\ufeff${text.replace(/\n/g, '\r\n')}`);
+  await phone.receive(`\ufeff${text.replace(/\n/g, '\r\n')}`);
   await phone.tap('Import');
   await expect(phone.alert).toContainText('Records: 2 added, 0 skipped');
 });
@@ -141,4 +131,24 @@ test('a crash while drawing still offers export', async ({ phone, page, faults }
   await phone.tap('Try again');
   await expect(phone.button('Ours')).toBeVisible();
   expect(faults.splice(0)).toEqual([expect.stringContaining('Broken screen')]);
+});
+
+test('a backup that arrives during an entry loses none of it, and closes an untouched one', async ({
+  phone,
+  newPhone,
+}) => {
+  for (const one of [phone, newPhone]) {
+    await one.open();
+    await one.tap('Bulk entry', 'Add a list');
+  }
+  await newPhone.receive(JSON.stringify(backup));
+  await newPhone.tap('Import');
+  await expect(newPhone.button('Ours')).toBeVisible();
+
+  await phone.fill('Names', '山田太郎');
+  await phone.receive(JSON.stringify(backup));
+  await phone.tap('Import');
+  await expect(phone.text('1 known')).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.text(/have not been added yet/)).toBeVisible();
 });

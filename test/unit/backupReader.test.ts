@@ -106,3 +106,8 @@ test('whatever is put in any field, the file is refused whole or leaves a book t
     { seed: 4, numRuns: 200 },
   );
 }, 30_000);
+
+test('a file of many pieces keeps the characters that straddle them', async () => {
+  const large = household(giftsTo(Array(3000).fill('山田'), { memo: '𠮷'.repeat(200) }));
+  expect((await launchWith(backupFile(large))).data).toEqual(large);
+});

@@ -1,3 +1,4 @@
+import { seededRandom } from '../../dev/sampleData';
 import { isPlaceholder } from '../../src/gifts/placeholders';
 import { launch, launchWith, storeWith } from '../support/app';
 import { backupFile, giftsTo, household, numbered } from '../support/builders';
@@ -135,4 +136,29 @@ test.each([
   await app.lifecycle.setDamageAside();
   expect(app.state.phase).toBe(phase);
   expect(app.storage.calls.filter(call => call.op !== 'get')).toEqual([]);
+});
+
+test('one changed character anywhere leaves a book that opens and a backup that imports', async () => {
+  const small = await launchWith(backupFile(household(giftsTo(['Ann', 'Ben', 'Ann']))));
+  const random = seededRandom(77);
+  for (const [key, text] of small.storage.values) {
+    const inIds = [...text.matchAll(/home/g)].map(match => match.index);
+    const anywhere = Array.from({ length: 25 }, () => Math.floor(random() * text.length));
+    // A changed format number reads as a newer format, which is left alone.
+    const formatDigit = text.startsWith('{"format":') ? 10 : -1;
+    for (const index of [...inIds, ...anywhere].filter(at => at !== formatDigit)) {
+      const storage = small.storage.copy();
+      storage.values.set(key, `${text.slice(0, index)}7${text.slice(index + 1)}`);
+      const app = await launch({ storage });
+      await app.lifecycle.setDamageAside();
+      const next = await app.restart();
+      const fresh = await launchWith(await next.export(), pro());
+      expect([next.state.phase, fresh.gifts.length]).toEqual(['ready', next.gifts.length]);
+      if (inIds.includes(index)) {
+        expect(next.gifts.map(gift => gift.bookId)).toEqual(
+          Array(3).fill(next.shelf.settings.currentBookId),
+        );
+      }
+    }
+  }
 });

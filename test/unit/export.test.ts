@@ -67,12 +67,20 @@ describe('CSV', () => {
     expect(await csvOf(gifts, 'ja')).toMatch(/^\ufeff年,用途,区分,名前,.*\r\n2025,お歳暮,贈った,/);
   });
 
-  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', '\r=1', '＝1'])(
-    '%j stays text',
-    async memo => {
-      expect(await csvOf([{ name: 'Ann', memo }])).toContain(`'${memo}`);
-    },
-  );
+  test.each([
+    '=1+1',
+    '+1',
+    '-1',
+    '@SUM(A1)',
+    '\t=1',
+    '\r=1',
+    '＝1',
+    '09012345678',
+    '1-2',
+    '１２月５日',
+  ])('%j stays text', async memo => {
+    expect(await csvOf([{ name: 'Ann', memo }])).toContain(`'${memo}`);
+  });
 });
 
 test('the printed ledger escapes text, repeats its headings on every page and ends with the total', async () => {

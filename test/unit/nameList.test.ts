@@ -54,6 +54,8 @@ test.each([
   ['山田\tハム\t3.5', { problem: 'amountInvalid' }],
   ['山田\tハム\t3000\t横浜', { problem: 'extraColumns' }],
   ['山田,ハム,3000', { problem: 'commas' }],
+  ['山田;ハム;3000', { problem: 'commas' }],
+  ['お歳暮一覧\t\t\n名前\t品物\t金額', { problem: 'title' }],
   ['山田， 佐藤', { problem: 'commas' }],
   ['あ'.repeat(41), { problem: 'nameTooLong' }],
 ])('%j gives %j', (text, expected) => {

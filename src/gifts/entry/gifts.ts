@@ -35,7 +35,7 @@ export function giftsOf(draft: GiftPlan, roster: Roster): (personId: string) => 
 
 /** The part of `gift` that is the person's own, so the rest still follows the common fields. */
 export function ownPart({ item, amount }: Gift, usual: Gift): Partial<Gift> {
-  if (item !== usual.item) {
+  if (item !== '' && item !== usual.item) {
     return { item, amount };
   }
   return amount === usual.amount ? {} : { amount };

@@ -8,7 +8,7 @@ export interface ListRow extends Partial<Record<Column, string>> {
   name: string;
   /** The text that the row came from. */
   source: string;
-  flaw?: 'heading' | 'extraColumns' | 'commas';
+  flaw?: 'heading' | 'title' | 'extraColumns' | 'commas';
 }
 
 const LINE_BREAK = /\r\n|[\n\r\v\u2028\u2029]/;
@@ -18,7 +18,7 @@ const MARKER = `[-*+•‣◦·・･●○◯◎■□◆◇▪★☆※✓✔�
 const LEADING_MARKERS = new RegExp(`^(?:\\s*(?:${MARKER}|${DIGITS}[.．)）、:：\\s]))+`);
 const ONLY_MARKER = new RegExp(`^\\s*(?:${MARKER}|${DIGITS}[.．)）]?)\\s*$`);
 /** "Clarke, Emma" is a name. A comma with no space after it, or after Japanese, parts something. */
-const PARTING_COMMA = /[,，]\S|[\u3000-\uffef][,，]\s*\S/;
+const PARTING_COMMA = /[;；]|[,，]\S|[\u3000-\uffef][,，]\s*\S/;
 const QUOTED_CELL = /(^|\t)"((?:[^"\t]|"")*)"(?=\t|$)/gm;
 
 const HEADINGS: Record<Column, RegExp> = {
@@ -97,7 +97,13 @@ export function rowsOf(lines: readonly string[]): ListRow[] {
       const name = withoutMarkers(cells[columns.name] ?? '');
       return [{ source, name, item: cells[columns.item], amount: cells[columns.amount] }];
     }
-    return /\S.*\t/.test(source) ? [rowOfCells(cells, source)] : rowsOfNames(source);
+    return source.trimStart().includes('\t') ? [rowOfCells(cells, source)] : rowsOfNames(source);
   });
-  return rows.map(row => (TOTAL.test(nameKey(row.name)) ? { ...row, flaw: 'heading' } : row));
+  const tableStart = rows.findIndex(row => row.flaw === 'heading' && row.name.includes('\t'));
+  return rows.map((row, index) => {
+    if (index < tableStart && !row.flaw) {
+      return { ...row, flaw: 'title' };
+    }
+    return TOTAL.test(nameKey(row.name)) ? { ...row, flaw: 'heading' } : row;
+  });
 }

@@ -6,7 +6,7 @@ import { indexNames, type Named } from '../nameSearch';
 import type { Gift } from '../schemas';
 import { rowsOf, splitLines, type ListRow } from './listText';
 
-export type ListProblem = Problem | 'extraColumns' | 'commas' | 'repeatDiffers';
+export type ListProblem = Problem | 'title' | 'extraColumns' | 'commas' | 'repeatDiffers';
 
 export type ListEntry = Pick<ListRow, 'name' | 'source'> &
   (

@@ -9,11 +9,17 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** Japanese Excel starts a formula at the full-width signs too. */
 const FORMULA_START = /^[=+\-@\t\r\n＝＋－＠]/;
 
+/** A spreadsheet would drop a phone number's first zero, and turn 1-2 into a date. */
+const LIKE_A_NUMBER = /^[\s¥$(]*\d[\d\s,./:%()eE+年月日-]*$/;
+
+function asText(typed: string | null): string | null {
+  const isMistakable =
+    typed && (FORMULA_START.test(typed) || LIKE_A_NUMBER.test(typed.normalize('NFKC')));
+  return isMistakable ? `'${typed}` : typed;
+}
+
 function cellText(cell: Cell): string {
-  if (typeof cell !== 'string') {
-    return String(cell ?? '');
-  }
-  const text = FORMULA_START.test(cell) ? `'${cell}` : cell;
+  const text = String(cell ?? '');
   return /[",;\t\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
@@ -37,13 +43,13 @@ export function ledgerCsv(ledger: Ledger, people: Shelf['people'], strings: Stri
     record.year,
     strings.categories[record.category],
     strings.directions[record.direction],
-    nameOf(people, record.personId),
-    record.item,
+    asText(nameOf(people, record.personId)),
+    asText(record.item),
     record.amount,
     record.date,
-    record.memo,
+    asText(record.memo),
     record.returnStatus === 'none' ? null : strings.statuses[record.returnStatus],
-    record.returnItem,
+    asText(record.returnItem),
     record.returnAmount,
     record.returnDate,
   ]);

@@ -22,7 +22,7 @@ section + section { page-break-before: always }
 h1 { margin: 0; font-size: 1.7em }
 p { margin: 0 0 0.8em; display: flex; justify-content: space-between }
 table { width: 100%; table-layout: fixed; border-collapse: collapse }
-th, td { padding: 0.35em 0.4em; text-align: left; vertical-align: top; word-break: break-all }
+th, td { padding: 0.35em 0.4em; text-align: left; vertical-align: top }
 td { border-bottom: 0.5pt solid gray; overflow-wrap: anywhere }
 thead th { border-bottom: 1.5pt solid }
 tr > :nth-child(4), .total :last-child { text-align: right; padding-right: 1em; white-space: nowrap }

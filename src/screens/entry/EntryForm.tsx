@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type FlatList, type TextInput } from 'react-native';
 import { Band } from '../../components/Band';
-import { List } from '../../components/List';
+import { byPlace, List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
@@ -20,9 +20,6 @@ import { useChecklist } from './useChecklist';
 import { useRoster } from './useDraft';
 import { useEntryFlow } from './useEntryFlow';
 import { useFold } from './useFold';
-
-/** A search then refills the rows that are there, which is quicker than making new ones. */
-const byPlace = (_: ChecklistRow, index: number): string => String(index);
 
 /** Nothing here follows the ticks: each row and the save bar follow them by themselves. */
 export function EntryForm({ notice }: { notice: ReactNode }): ReactElement {

@@ -1,12 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet, Sheet } from '../../components/Sheet';
 import { Txt } from '../../components/Txt';
 import { isUnfinished } from '../../gifts/entry/draft';
-import { useActions, useAppState, useStrings } from '../../hooks/store';
+import { go } from '../../hooks/go';
+import { useActions, useAppState, useBook, useStrings } from '../../hooks/store';
 import { selectDraft } from '../../store/entry';
 import type { RootRoutes } from '../../types/routes';
 import { joinParts } from '../../utils/text';
@@ -44,6 +45,15 @@ export function EntryScreen({
   const unfinished = useAppState(state => isUnfinished(selectDraft(state)));
   const [discarding, setDiscarding] = useState(false);
 
+  // An imported backup can take the place of an untouched starter book, and so of its draft.
+  const [bookId] = useState(useBook().bookId);
+  const bookIsGone = useAppState(state => !state.shelf.books.has(bookId));
+  useEffect(() => {
+    if (bookIsGone) {
+      go.home();
+    }
+  }, [bookIsGone]);
+
   function startAnew(): void {
     actions.entry.start(request);
     navigation.setParams({ opening: 'fresh' });
@@ -63,7 +73,7 @@ export function EntryScreen({
       {draftId !== undefined && (
         <EntryForm key={draftId} notice={opening !== 'fresh' && <ResumedNotice />} />
       )}
-      {opening === 'ask' && (
+      {opening === 'ask' && unfinished && (
         <UnfinishedSheet
           onContinue={() => navigation.setParams({ opening: 'resumed' })}
           onReplace={startAnew}

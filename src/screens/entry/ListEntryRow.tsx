@@ -7,6 +7,8 @@ import type { ListEntry } from '../../gifts/entry/nameList';
 import { useStrings } from '../../hooks/store';
 import { joinParts } from '../../utils/text';
 
+/** Enough of an unusable line to find it in the field. */
+const MOST_SHOWN = 120;
 const TONES = {
   new: 'info',
   known: 'done',
@@ -35,7 +37,11 @@ const ListEntryRow = memo(function ListEntryRowView({ entry }: { entry: ListEntr
   const strings = useStrings();
   return (
     <Row
-      title={entry.status === 'unusable' ? entry.source.trim() : entry.name}
+      title={
+        entry.status === 'unusable'
+          ? [...entry.source.trim()].slice(0, MOST_SHOWN).join('')
+          : entry.name
+      }
       detail={detailOf(entry, strings)}
       value={<Badge tone={TONES[entry.status]} label={strings.list.statuses[entry.status]} />}
     />

@@ -5,9 +5,10 @@ import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
 import { withShownTicked, type ChecklistRow } from '../../gifts/entry/checklist';
 import type { Roster } from '../../gifts/entry/roster';
+import { isBlank } from '../../gifts/names';
 import { go } from '../../hooks/go';
 import { useActions, useStrings } from '../../hooks/store';
-import { useDraftFields } from './useDraft';
+import { useDraft } from './useDraft';
 
 export function ListTools({
   rows,
@@ -18,7 +19,10 @@ export function ListTools({
 }): ReactElement {
   const strings = useStrings();
   const { entry } = useActions();
-  const { direction } = useDraftFields('direction');
+  const { direction, hasList } = useDraft(draft => ({
+    direction: draft.direction,
+    hasList: !isBlank(draft.listText),
+  }));
   const tick = (on: boolean): void => entry.edit(draft => withShownTicked(draft, rows, roster, on));
   return (
     <View style={tw`-mb-1.5 flex-row flex-wrap items-center pl-4 pr-2`}>
@@ -30,6 +34,11 @@ export function ListTools({
         <Button look="text" label={strings.entry.all} onPress={() => tick(true)} />
         <Button look="text" label={strings.entry.none} onPress={() => tick(false)} />
       </View>
+      {hasList && (
+        <Txt size="small" color="danger" style={tw`w-full pb-1.5`}>
+          {strings.list.waiting}
+        </Txt>
+      )}
     </View>
   );
 }

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { Announcement } from '../../components/Announcement';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
-import { List } from '../../components/List';
+import { byPlace, List } from '../../components/List';
 import { ActionBar, Screen } from '../../components/Screen';
 import { tw } from '../../components/tw';
 import { Txt } from '../../components/Txt';
 import { isListTooLong, previewList, type ListEntry } from '../../gifts/entry/nameList';
 import { candidatesFor } from '../../gifts/entry/roster';
 import { go } from '../../hooks/go';
-import { useActions, useStrings } from '../../hooks/store';
+import { useActions, useAppState, useStrings } from '../../hooks/store';
+import { selectDraft } from '../../store/entry';
 import { groupInto } from '../../utils/collections';
 import { joinParts } from '../../utils/text';
 import { renderListEntry } from './ListEntryRow';
@@ -18,8 +19,7 @@ import { useDraftFields, useDraftGetter, useRoster } from './useDraft';
 
 const needsCorrecting = (entry: ListEntry): number => Number(entry.status === 'unusable');
 
-/** "Add a list": many names at once, with a preview of what each line will do. */
-export function NameListScreen(): ReactElement {
+function NameListForm(): ReactElement {
   const { list } = useStrings();
   const { entry } = useActions();
   const roster = useRoster();
@@ -60,9 +60,10 @@ export function NameListScreen(): ReactElement {
   }
 
   return (
-    <Screen back coversTabs title={list.title}>
+    <>
       <List
         data={entries}
+        keyExtractor={byPlace}
         renderItem={renderListEntry}
         ListHeaderComponent={
           <View style={tw`gap-2 border-b border-divider px-4 py-3`}>
@@ -90,6 +91,17 @@ export function NameListScreen(): ReactElement {
       <ActionBar>
         <Button label={list.add(usable)} disabled={usable === 0} onPress={add} style={tw`flex-1`} />
       </ActionBar>
+    </>
+  );
+}
+
+/** "Add a list": many names at once, with a preview of what each line will do. */
+export function NameListScreen(): ReactElement {
+  const { list } = useStrings();
+  const hasDraft = useAppState(state => selectDraft(state) !== undefined);
+  return (
+    <Screen back coversTabs title={list.title}>
+      {hasDraft && <NameListForm />}
     </Screen>
   );
 }

@@ -76,6 +76,9 @@ export function useEntryFlow(
 
   /** Returns whether the name is settled. */
   function settleName(thenSave: boolean): boolean {
+    if (isBlank(getDraft().nameText)) {
+      return true;
+    }
     const meaning = meaningOfName(getDraft(), roster);
     if (meaning.kind === 'invalid') {
       refuse({ name: meaning.problem });
@@ -105,9 +108,10 @@ export function useEntryFlow(
   }
 
   function save(): void {
-    if (!isBlank(getDraft().nameText) && !settleName(true)) {
+    if (!settleName(true)) {
       return;
     }
+    entry.catchUp();
     const found = draftProblems(getDraft());
     const people = secondGifts(getDraft(), roster);
     if (found) {

@@ -139,6 +139,18 @@ export class Phone {
     await (await chooser).setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer });
   }
 
+  /** As if another app had shared this text, or these bytes, with ours. */
+  receive(content) {
+    return this.page.evaluate(
+      bytes => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([Uint8Array.from(bytes)], 'notes.txt'));
+        window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+      },
+      [...Buffer.from(content)],
+    );
+  }
+
   async download(button) {
     const started = this.page.waitForEvent('download');
     await this.tap(button);

@@ -3,15 +3,15 @@ import { Phone } from './Phone';
 
 /** Every test also fails on an error in the console, and on a request to any other origin. */
 export const test = base.extend({
-  faults: async ({}, use) => {
+  faults: async ({}, provide) => {
     const faults = [];
-    await use(faults);
+    await provide(faults);
     expect(faults).toEqual([]);
   },
 
-  watch: async ({ baseURL, faults }, use) => {
+  watch: async ({ baseURL, faults }, provide) => {
     const isForeign = url => new URL(url).host !== new URL(baseURL).host;
-    await use(async page => {
+    await provide(async page => {
       page.on('console', message => message.type() === 'error' && faults.push(message.text()));
       page.on('pageerror', error => faults.push(error.message));
       page.on('websocket', socket => isForeign(socket.url()) && faults.push(socket.url()));
@@ -23,12 +23,12 @@ export const test = base.extend({
     });
   },
 
-  phone: async ({ page, watch }, use) => use(await watch(page)),
+  phone: async ({ page, watch }, provide) => provide(await watch(page)),
 
   /** A second, fresh browser profile. */
-  newPhone: async ({ browser, watch }, use) => {
+  newPhone: async ({ browser, watch }, provide) => {
     const context = await browser.newContext();
-    await use(await watch(await context.newPage()));
+    await provide(await watch(await context.newPage()));
     await context.close();
   },
 });

@@ -39,8 +39,10 @@ const problems: Record<ListProblem, string> = {
   amountInvalid: `Enter the amount in whole yen, from 0 to ${withCommas(limits.amount)}.`,
   yearInvalid: `Enter a year from ${limits.firstYear} to ${limits.lastYear}.`,
   nobodyTicked: 'Tick or add at least one person.',
+  title: 'Above the heading row, so it may be a title. Remove it, or move it below.',
   extraColumns: 'Too many columns. Copy only name, item and amount, or include the heading row.',
-  commas: 'Commas are unclear here. Put each name on its own line, or part names with 、',
+  commas:
+    'Commas and semicolons are unclear here. Put each name on its own line, or part names with 、',
   repeatDiffers: 'This name is higher in the list with another item or amount.',
 };
 

@@ -66,6 +66,7 @@ export const entry = {
       heading: 'A heading or total, not a person',
     },
     similar: (name: string): string => `Similar to ${name}; will be a separate person`,
+    waiting: 'Lines under “Add a list” have not been added yet.',
     leftOver: 'The other names were added. Correct these lines, or go back.',
   },
   record: {

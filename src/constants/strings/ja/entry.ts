@@ -66,6 +66,7 @@ export const entry: typeof english = {
       heading: '見出しや合計の行は追加しません',
     },
     similar: name => `「${name}」と似ています。別の方として追加します`,
+    waiting: '「名簿で追加」に、まだ追加していない行があります。',
     leftOver: 'ほかの名前は追加しました。残った行を直すか、戻ってください。',
   },
   record: {
