@@ -14,7 +14,7 @@ export function useOpenEntry(): OpenEntry {
     const request = { kind, category, year };
     const draft = selectDraft(state.getState());
     if (isUnfinished(draft)) {
-      actions.entry.catchUp();
+      actions.entry.reconcileDraft();
       go.entry({
         request,
         opening: options?.anyDraft || answers(draft, request) ? 'resumed' : 'ask',

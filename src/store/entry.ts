@@ -1,5 +1,11 @@
 import { withList, withTypedPerson } from '../gifts/entry/addNames';
-import { isUnfinished, startDraft, type Draft, type EntryRequest } from '../gifts/entry/draft';
+import {
+  draftText,
+  isUnfinished,
+  startDraft,
+  type Draft,
+  type EntryRequest,
+} from '../gifts/entry/draft';
 import { previewList } from '../gifts/entry/nameList';
 import { candidatesFor, reconcile, rosterFor } from '../gifts/entry/roster';
 import { isSaved, saveDraft, undoOfSave } from '../gifts/entry/save';
@@ -10,8 +16,8 @@ import type { State } from './state';
 export interface EntryActions {
   /** Begins a draft, in place of any other. */
   start(request: EntryRequest): void;
-  /** Brings the draft up to date with changes made to the book since it began. */
-  catchUp(): void;
+  /** Updates the draft's person ids and names to match the committed data. */
+  reconcileDraft(): void;
   edit(update: (draft: Draft) => Draft): void;
   /** Ticks a known person or, without an id, a new one, and clears the name field. */
   addPerson(person: { id?: string; name: string }): void;
@@ -60,10 +66,22 @@ export function entryActions(core: Core): EntryActions {
     }
   }
 
+  function reconcileDraft(): void {
+    const draft = selectDraft(core.get());
+    if (!draft) {
+      return;
+    }
+    const reconciledDraft = reconcile(draft, rosterFor(core.get().shelf, draft));
+    // Replacing the draft with an equal one would re-render every checklist row.
+    if (draftText(reconciledDraft) !== draftText(draft)) {
+      replace(reconciledDraft);
+    }
+  }
+
   const { newId } = core.services;
   return {
     start: request => replace(startDraft(core.get().shelf, request, core.moment())),
-    catchUp: () => edit(draft => reconcile(draft, rosterFor(core.get().shelf, draft))),
+    reconcileDraft,
     edit,
     addPerson: ({ id = newId(), name }) =>
       edit(draft => withTypedPerson(draft, { id, name }, rosterFor(core.get().shelf, draft))),

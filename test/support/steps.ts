@@ -116,7 +116,7 @@ export const STEPS = {
 /** Actions that commit nothing. Opening and setting damage aside have crash tests of their own. */
 export const OTHER_ACTIONS = {
   lifecycle: ['open', 'setDamageAside', 'refresh'],
-  entry: ['start', 'catchUp', 'edit', 'addPerson', 'addList'],
+  entry: ['start', 'reconcileDraft', 'edit', 'addPerson', 'addList'],
   undo: ['dismiss'],
   exports: ['backup', 'csv', 'pdf'],
   imports: ['receive', 'pick', 'close'],

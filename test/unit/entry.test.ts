@@ -143,6 +143,29 @@ describe('the draft', () => {
   });
 });
 
+describe('reconcileDraft', () => {
+  test('keeps the same draft object when the committed data is unchanged', async () => {
+    const app = await launch();
+    app.fill(['Ann']);
+    const originalDraft = app.draft;
+
+    app.entry.reconcileDraft();
+
+    expect(app.draft).toBe(originalDraft);
+  });
+
+  test('updates the name of a person who was renamed after being added', async () => {
+    const app = await history();
+    app.fill(['Ann']);
+    const personId = app.idOf('Ann');
+    await app.people.rename(personId, 'Anne');
+
+    app.entry.reconcileDraft();
+
+    expect(app.draft.added).toEqual([{ id: personId, name: 'Anne' }]);
+  });
+});
+
 describe('Undo', () => {
   test('removes the records and the people made for them, and brings the draft back', async () => {
     const app = await history();

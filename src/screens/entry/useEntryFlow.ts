@@ -111,7 +111,7 @@ export function useEntryFlow(
     if (!settleName(true)) {
       return;
     }
-    entry.catchUp();
+    entry.reconcileDraft();
     const found = draftProblems(getDraft());
     const people = secondGifts(getDraft(), roster);
     if (found) {
