@@ -10,7 +10,10 @@ export class Phone {
 
   constructor(page) {
     this.page = page;
-    this.app = page.locator('#phone');
+  }
+
+  get app() {
+    return this.page.locator('#phone');
   }
 
   /** `at` is the local time in Tokyo. The rest are the preview's controls. */
