@@ -16,7 +16,10 @@ import type { State } from './state';
 export interface EntryActions {
   /** Begins a draft, in place of any other. */
   start(request: EntryRequest): void;
-  /** Updates the draft's person ids and names to match the committed data. */
+  /**
+   * Updates the draft's person ids and names to match the committed data. Removes from `ticked`
+   * anyone who no longer exists or, in a `copy` draft, already has a gift in the ledger.
+   */
   reconcileDraft(): void;
   edit(update: (draft: Draft) => Draft): void;
   /** Ticks a known person or, without an id, a new one, and clears the name field. */
